@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './limits';
+export * from './schemas';
+export * from './text';

@@ -1,0 +1,13 @@
+export const APP_NAME = 'Marea';
+
+export const LIMITS = {
+  noteLength: 10_000,
+  tagLength: 40,
+  tagsPerDay: 50,
+  symptomsPerDay: 50,
+  nameLength: 80,
+  messageLength: 2_000,
+  itemsPerWrite: 1_000,
+  jsonBodyBytes: 5 * 1024 * 1024,
+  reelBytes: 100 * 1024 * 1024,
+} as const;

@@ -1,0 +1,6 @@
+export * from './account';
+export * from './common';
+export * from './cycle';
+export * from './diary';
+export * from './mood';
+export * from './tags';

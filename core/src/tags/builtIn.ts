@@ -1,0 +1,33 @@
+export const FEELING_TAGS: readonly string[] = [
+  'calm',
+  'happy',
+  'energetic',
+  'confident',
+  'grateful',
+  'tired',
+  'anxious',
+  'stressed',
+  'irritable',
+  'sad',
+  'sensitive',
+  'overwhelmed',
+  'angry',
+  'lonely',
+];
+
+export const CIRCUMSTANCE_TAGS: readonly string[] = [
+  'poor sleep',
+  'good sleep',
+  'exercise',
+  'work stress',
+  'friends',
+  'family',
+  'outdoors',
+  'rest day',
+  'argument',
+  'alcohol',
+  'caffeine',
+  'travel',
+  'unwell',
+  'intimacy',
+];
