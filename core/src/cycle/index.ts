@@ -1,1 +1,2 @@
-export {};
+export * from './periods';
+export * from './spans';
