@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const root = path.resolve(__dirname, '..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Not the whole repository: Metro serves what it watches, and the server's data folder is there.
+  watchFolders: [path.join(root, 'core'), path.join(root, 'node_modules')],
+  // Babel writes these into the code, and Metro's cache would not notice a change by itself.
+  cacheVersion: JSON.stringify([
+    process.env.MAREA_SERVER_URL,
+    require('./tsconfig.json').compilerOptions.paths,
+  ]),
+});

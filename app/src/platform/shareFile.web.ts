@@ -1,0 +1,13 @@
+import type { TextFile } from './shareFile.types';
+
+/** Some browsers read the address only after she has answered a "Save this file?" question. */
+const ADDRESS_LIFE_MS = 60_000;
+
+/** Downloads the file. */
+export async function shareFile({ name, type, text }: TextFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), ADDRESS_LIFE_MS);
+}
