@@ -1,0 +1,53 @@
+import { addDays, dayNumber, daysBetween, type CalendarDate } from '../common';
+import type { PeriodDates } from '../diary/records';
+
+export const SHORTEST_COUNTED_CYCLE = 21;
+export const LONGEST_COUNTED_CYCLE = 45;
+export const CYCLES_IN_AVERAGE = 6;
+
+/** `older` is of a length that counts, but six later cycles already fill the average. */
+export type CycleUse = 'counted' | 'older' | 'too_short' | 'too_long';
+
+export interface Cycle {
+  start: CalendarDate;
+  /** The first day of the following period. */
+  nextStart: CalendarDate;
+  length: number;
+  use: CycleUse;
+}
+
+/** Her distinct start dates, earliest first. */
+export function startDates(periods: readonly PeriodDates[]): CalendarDate[] {
+  return [...new Set(periods.map(period => period.start_date))].sort();
+}
+
+/** Every finished cycle, latest first, with whether it counts towards the average. */
+export function listCycles(periods: readonly PeriodDates[]): Cycle[] {
+  const starts = startDates(periods).reverse();
+  let counted = 0;
+  return starts.slice(1).map((start, index) => {
+    const nextStart = starts[index]!;
+    const length = dayNumber(nextStart) - dayNumber(start);
+    let use: CycleUse;
+    if (length < SHORTEST_COUNTED_CYCLE) use = 'too_short';
+    else if (length > LONGEST_COUNTED_CYCLE) use = 'too_long';
+    else use = counted++ < CYCLES_IN_AVERAGE ? 'counted' : 'older';
+    return { start, nextStart, length, use };
+  });
+}
+
+/** Where a period that she forgot to log would have started in a cycle too long to count. */
+export function missedPeriodStart(cycle: Cycle, averageLength: number): CalendarDate | null {
+  if (cycle.use !== 'too_long') return null;
+  const parts = Math.max(2, Math.round(cycle.length / averageLength));
+  return addDays(cycle.start, Math.round(cycle.length / parts));
+}
+
+/** The first day of a period is day 1. Null before her first period. */
+export function cycleDayOn(date: CalendarDate, periods: readonly PeriodDates[]): number | null {
+  let latest = '';
+  for (const { start_date: start } of periods) {
+    if (start <= date && start > latest) latest = start;
+  }
+  return latest ? daysBetween(latest, date) + 1 : null;
+}

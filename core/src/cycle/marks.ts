@@ -1,0 +1,70 @@
+import { addDays, datesBetween, type CalendarDate } from '../common';
+import type { PeriodDates } from '../diary/records';
+import { fertileDaysBefore, type FertileDays } from './estimate';
+import type { CycleOutlook } from './outlook';
+import { MAX_DAYS_AFTER_START } from './periods';
+
+export const CYCLES_AHEAD = 3;
+
+export interface DayMark {
+  period?: 'logged' | 'predicted';
+  fertile?: boolean;
+  ovulation?: boolean;
+}
+
+export interface EstimatedCycle extends FertileDays {
+  periodStart: CalendarDate;
+  periodEnd: CalendarDate;
+}
+
+/** The next three periods with the fertile days before each; only the missed one when she is late. */
+export function cyclesAhead({ estimate, periodLength }: CycleOutlook): EstimatedCycle[] {
+  if (!estimate) return [];
+  return Array.from({ length: estimate.daysLate > 0 ? 1 : CYCLES_AHEAD }, (_, index) => {
+    const periodStart = addDays(estimate.nextPeriod, index * estimate.averageCycleLength);
+    const periodEnd = addDays(periodStart, periodLength - 1);
+    return { periodStart, periodEnd, ...fertileDaysBefore(periodStart) };
+  });
+}
+
+/** A binary search, so that a month costs the same however long her history is. */
+function firstStartingFrom(sorted: readonly PeriodDates[], date: CalendarDate): number {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (sorted[middle]!.start_date < date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** What the Calendar draws from `first` to `last`. A day with nothing to draw has no entry. */
+export function calendarMarks(
+  outlook: CycleOutlook,
+  first: CalendarDate,
+  last: CalendarDate,
+): Record<CalendarDate, DayMark> {
+  const { periods, periodLength, today, estimate } = outlook;
+  const marks: Record<CalendarDate, DayMark> = {};
+  const paint = (from: CalendarDate, to: CalendarDate, mark: DayMark): void => {
+    if (to < first || from > last || to < from) return;
+    for (const date of datesBetween(from < first ? first : from, to > last ? last : to)) {
+      marks[date] = { ...marks[date], ...mark };
+    }
+  };
+
+  for (const cycle of cyclesAhead(outlook)) {
+    paint(cycle.fertileStart, cycle.fertileEnd, { fertile: true });
+    paint(cycle.ovulation, cycle.ovulation, { ovulation: true });
+    paint(cycle.periodStart, cycle.periodEnd, { period: 'predicted' });
+  }
+
+  const from = firstStartingFrom(periods, addDays(first, -MAX_DAYS_AFTER_START));
+  const until = firstStartingFrom(periods, addDays(last, 1));
+  for (const { start_date: start, end_date: end } of periods.slice(from, until)) {
+    if (!end && estimate) paint(start, addDays(start, periodLength - 1), { period: 'predicted' });
+    paint(start, end ?? (today > start ? today : start), { period: 'logged' });
+  }
+  return marks;
+}
