@@ -1,0 +1,107 @@
+import * as z from 'zod';
+import { LIMITS, textSchema, tidyText } from '../common';
+import { type TagFields, type TagRecord, UNCHANGED_TAG } from '../diary/records';
+import { hasTag, type Tag, type TagCatalogue, type TaggedDay } from './catalogue';
+import { storedTag, tagKey } from './spelling';
+
+/** Invisible, and taken out of what she types, so a made-up stored tag is never one of hers. */
+const MADE_UP = '\u2063';
+
+function tidyName(typed: string): string {
+  return tidyText(typed.split(MADE_UP).join(''));
+}
+
+/** A name that she types for a tag. It keeps her capitals. */
+export const tagNameSchema = z
+  .string('A tag must be text.')
+  .overwrite(tidyName)
+  .pipe(textSchema('A tag', LIMITS.tagLength))
+  .refine(name => tagKey(name) !== '', 'Type a name for the tag.');
+
+/** The tag that already goes by a name, hidden or not. */
+export function findTag(
+  catalogue: TagCatalogue,
+  typed: string,
+  days: readonly TaggedDay[],
+): Tag | null {
+  const key = tagKey(tidyName(typed));
+  const declared = catalogue.declared.get(key);
+  if (declared) return declared;
+  for (const day of days) {
+    for (const stored of day.mood_tags) {
+      const tag = catalogue.resolve(stored);
+      if (tag?.key === key) return tag;
+    }
+  }
+  return null;
+}
+
+/** A spelling that was renamed away or deleted still stands on old days, so it is not reused. */
+function freshStoredTag(catalogue: TagCatalogue, name: string): string {
+  const spelling = storedTag(name);
+  let stored = spelling;
+  for (let n = 2; stored.length > LIMITS.tagLength || catalogue.records.has(tagKey(stored)); n++) {
+    const suffix = ` ${MADE_UP}(${n})`;
+    const start = spelling.slice(0, LIMITS.tagLength - suffix.length);
+    stored = storedTag(start.replace(/[\ud800-\udbff]$/, '') + suffix);
+  }
+  return stored;
+}
+
+export interface TypedTag {
+  /** What the day stores. */
+  stored: string;
+  /** To be saved with it: none, or the record that gives a new tag its name. */
+  records: TagRecord[];
+}
+
+/** The existing or new tag for a name that has passed `tagNameSchema`. */
+export function tagForName(
+  catalogue: TagCatalogue,
+  typed: string,
+  days: readonly TaggedDay[],
+): TypedTag {
+  const existing = findTag(catalogue, typed, days);
+  if (existing) return { stored: existing.stored[0], records: [] };
+  const name = tidyName(typed);
+  const stored = freshStoredTag(catalogue, name);
+  return { stored, records: stored === name ? [] : [{ ...UNCHANGED_TAG, tag: stored, name }] };
+}
+
+/** The present record of every stored tag behind a tag. Saving them again undoes a change. */
+export function recordsOfTag(catalogue: TagCatalogue, tag: Tag): TagRecord[] {
+  return tag.stored.map(stored => {
+    const record = catalogue.records.get(tagKey(stored)) ?? { ...UNCHANGED_TAG, tag: stored };
+    return { tag: record.tag, name: record.name, hidden: record.hidden, deleted: record.deleted };
+  });
+}
+
+function changed(catalogue: TagCatalogue, tag: Tag, change: Partial<TagFields>): TagRecord[] {
+  return recordsOfTag(catalogue, tag).map(record => ({ ...record, ...change }));
+}
+
+/** Taking another tag's name merges the two; `findTag` says beforehand whether it would. */
+export function renameTag(catalogue: TagCatalogue, tag: Tag, typed: string): TagRecord[] {
+  return changed(catalogue, tag, { name: tidyName(typed) });
+}
+
+export function mergeTags(catalogue: TagCatalogue, tag: Tag, into: Tag): TagRecord[] {
+  return changed(catalogue, tag, { name: into.name, hidden: into.hidden });
+}
+
+export function hideTag(catalogue: TagCatalogue, tag: Tag): TagRecord[] {
+  return changed(catalogue, tag, { hidden: true });
+}
+
+export function showTag(catalogue: TagCatalogue, tag: Tag): TagRecord[] {
+  return changed(catalogue, tag, { hidden: false });
+}
+
+export function deleteTag(catalogue: TagCatalogue, tag: Tag): TagRecord[] {
+  return changed(catalogue, tag, { deleted: true });
+}
+
+/** How many days a change to this tag touches. */
+export function daysWithTag(catalogue: TagCatalogue, tag: Tag, days: readonly TaggedDay[]): number {
+  return days.filter(day => hasTag(catalogue, day.mood_tags, tag)).length;
+}
