@@ -1,0 +1,64 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common } from '@i18n/common';
+import { showFailure, useOverlays } from '@store/overlays';
+import { column, radius, space, themedStyles } from '@theme/index';
+import { IconButton, Tappable, Text } from './ui';
+
+/** Clears the tab bar and a screen's footer. */
+const LIFT = 80;
+const SHORT_MS = 3_500;
+const LONG_MS = 8_000;
+
+const dismiss = (): void => useOverlays.setState({ toast: null });
+
+export function ToastHost(): ReactElement | null {
+  const toast = useOverlays(state => state.toast);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismiss, toast.undo || toast.failed ? LONG_MS : SHORT_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const undo = (): void => {
+    dismiss();
+    toast.undo?.().catch(showFailure);
+  };
+  return (
+    <View pointerEvents="box-none" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
+      <View style={styles.toast}>
+        <Text role={toast.failed ? 'alert' : 'status'} color="onToast" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.undo && (
+          <Tappable onPress={undo} style={styles.undo}>
+            <Text variant="strong" color="toastAction">
+              {common.undo}
+            </Text>
+          </Tappable>
+        )}
+        <IconButton icon="close" color="onToast" label={common.dismiss} onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  host: { position: 'absolute', left: space.lg, right: space.lg },
+  toast: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.toast,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+  undo: { justifyContent: 'center', paddingHorizontal: space.sm },
+}));

@@ -1,0 +1,141 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { common } from '@i18n/common';
+import { radius, space, themedStyles } from '@theme/index';
+import { IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentsProps<Value> {
+  /** For screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of two to four short options, side by side. */
+export function Segments<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      {options.map(option => (
+        <Tappable
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, option.value === value && styles.chosen]}
+        >
+          <Text variant="label" centred color={option.value === value ? 'brand' : 'quiet'}>
+            {option.label}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+interface CheckboxProps extends Omit<FieldProps, 'hideLabel'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function Checkbox({ value, onChange, ...field }: CheckboxProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field {...field} hideLabel>
+      <Tappable
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={styles.checkbox}
+      >
+        <Icon name={value ? 'checked' : 'unchecked'} size={26} color={value ? 'brand' : 'quiet'} />
+        <Text style={styles.fill}>{field.label}</Text>
+      </Tappable>
+    </Field>
+  );
+}
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  /** The value in words: "28 days". */
+  describe: (value: number) => string;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  describe,
+  onChange,
+}: StepperProps): ReactElement {
+  const styles = useStyles();
+  const name = label.toLowerCase();
+  return (
+    <Row>
+      <Stack fill gap={0}>
+        <Text variant="small" color="quiet">
+          {label}
+        </Text>
+        <Text variant="heading" aria-live="polite">
+          {describe(value)}
+        </Text>
+      </Stack>
+      <IconButton
+        icon="less"
+        color="brand"
+        label={common.less(name)}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+        style={styles.step}
+      />
+      <IconButton
+        icon="add"
+        color="brand"
+        label={common.more(name)}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+        style={styles.step}
+      />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  fill: { flex: 1 },
+  segments: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: radius.control + 2,
+    backgroundColor: colors.brandWash,
+  },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+  chosen: { backgroundColor: colors.card, boxShadow: '0 1px 3px rgba(60, 20, 40, 0.16)' },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  step: { backgroundColor: colors.brandWash },
+}));

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { Mood } from '@marea/core';
+import { icons } from '@theme/icons';
+import { type ColorName, type IconName, useColors } from '@theme/index';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decoration only: whatever holds it carries the label. */
+export function Icon({ name, size = 22, color = 'quiet' }: IconProps): ReactElement {
+  return (
+    <MaterialDesignIcons aria-hidden name={icons[name]} size={size} color={useColors()[color]} />
+  );
+}
+
+interface MoodFaceProps {
+  mood: Mood;
+  size?: number;
+  /** In place of the mood's own colour. */
+  color?: ColorName;
+}
+
+export function MoodFace({ mood, size = 22, color }: MoodFaceProps): ReactElement {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={icons[`mood${mood}`]}
+      size={size}
+      color={color ? colors[color] : colors.mood[mood]}
+    />
+  );
+}

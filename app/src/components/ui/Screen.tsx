@@ -1,0 +1,115 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common } from '@i18n/common';
+import { useOnline } from '@store/connection';
+import { column, space, themedStyles } from '@theme/index';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+
+interface ScreenProps {
+  title: string;
+  /** Buttons at the right of the title. */
+  action?: ReactNode;
+  /** Pinned under the title. */
+  pinned?: ReactNode;
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls by itself; give it `listContent`. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** What being offline means on this screen. */
+  offlineMessage?: string;
+  /** False on a screen with nowhere to go back to. Tabs never show the arrow. */
+  back?: boolean;
+  children: ReactNode;
+}
+
+/** A screen's frame: title, back arrow, offline banner, safe areas and room for the keyboard. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, action, pinned, footer, scroll = true, scrollRef, children } = props;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const online = useOnline();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const back = !isTab && props.back !== false;
+  const safe = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.fill, safe]}>
+        <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
+          {back && (
+            <IconButton icon="back" label={common.back} onPress={() => navigation.goBack()} />
+          )}
+          <Text
+            role="heading"
+            variant={back ? 'heading' : 'title'}
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          {action}
+        </Row>
+        {(!online || !!pinned) && (
+          <View style={styles.pinned}>
+            <OfflineBanner message={props.offlineMessage} />
+            {pinned}
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={listContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const { listContent } = StyleSheet.create({
+  listContent: {
+    ...column,
+    gap: space.lg,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+});
+
+const useStyles = themedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: { ...column, minHeight: 56, paddingLeft: space.lg, paddingRight: space.sm },
+  headerWithBack: { paddingLeft: space.xs },
+  pinned: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footerContent: {
+    ...column,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

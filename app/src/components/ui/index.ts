@@ -1,0 +1,18 @@
+export { Button, IconButton } from './Button';
+export { Card, Section } from './Card';
+export { Chip, ChipGroup } from './Chip';
+export { Checkbox, type Option, Segments, Stepper } from './Choice';
+export { DateField, TimeField } from './DateField';
+export { ErrorBoundary } from './ErrorBoundary';
+export { GradientHeader } from './Gradient';
+export { Icon, MoodFace } from './Icon';
+export { Divider, Row, Stack } from './Layout';
+export { ListRow, RowGroup, SwitchRow } from './ListRow';
+export { Badge, IconDisc, Notice, type Tone } from './Notice';
+export { OfflineBanner } from './OfflineBanner';
+export { listContent, Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { EmptyState, ErrorState, Skeleton } from './States';
+export { Tappable } from './Tappable';
+export { Text } from './Text';
+export { FormTextField, TextField } from './TextField';

@@ -1,0 +1,39 @@
+import { type NavigatorScreenParams, type RouteProp, useRoute } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import type { CalendarDate } from '@marea/core';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: undefined;
+  Log: undefined;
+  Insights: undefined;
+  Care: undefined;
+};
+
+/** Every route and its parameters. Each file in `stacks/` adds its own by declaration merging. */
+export interface Routes {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  DayLog: { date: CalendarDate };
+  History: undefined;
+  Tags: undefined;
+  Settings: undefined;
+}
+
+export type RouteList = { [Name in keyof Routes]: Routes[Name] };
+
+/** Screens that open above the tabs, by route. A `lazy()` component loads on demand. */
+export type Screens = Partial<Record<keyof Routes, ComponentType>>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteList {}
+  }
+}
+
+export function useParams<Name extends keyof Routes>(): Routes[Name] {
+  return useRoute<RouteProp<RouteList, Name>>().params as Routes[Name];
+}

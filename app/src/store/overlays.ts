@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { messageOf } from '@api/errors';
+
+export interface Toast {
+  message: string;
+  failed?: boolean;
+  undo?: () => Promise<unknown>;
+}
+
+export interface Question {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface Overlays {
+  toast: Toast | null;
+  question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  emergency: boolean;
+}
+
+const NONE: Overlays = { toast: null, question: null, emergency: false };
+
+/** What floats above every screen. */
+export const useOverlays = create<Overlays>(() => NONE);
+
+export function showToast(message: string, undo?: Toast['undo']): void {
+  useOverlays.setState({ toast: { message, undo } });
+}
+
+export function showFailure(error: unknown): void {
+  useOverlays.setState({ toast: { message: messageOf(error), failed: true } });
+}
+
+/** Asks in a bottom sheet. Resolves once the sheet has gone, so another may open. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useOverlays.getState().question?.answer(false);
+  return new Promise(answer => useOverlays.setState({ question: { ...question, answer } }));
+}
+
+export function showEmergency(): void {
+  useOverlays.setState({ emergency: true });
+}
