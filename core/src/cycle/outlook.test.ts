@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { anyDate, anyLengths, history, period, profile, seeded } from '../../testing/cycles';
+import { addDays, datesBetween } from '../common';
+import { offerForFlow } from './flow';
+import { calendarMarks, cyclesAhead } from './marks';
+import { cycleOutlook } from './outlook';
+import { frequentSymptoms, usualPeriodLength } from './summary';
+
+const on = (today, periods, changes = {}) =>
+  cycleOutlook({ periods, profile: { ...profile, ...changes }, today });
+
+describe('status', () => {
+  it.each([
+    ['2026-07-09', { kind: 'period', day: 1 }],
+    ['2026-07-13', { kind: 'period', day: 5 }],
+    ['2026-07-14', { kind: 'upcoming', daysUntil: 23 }],
+    ['2026-08-06', { kind: 'due' }],
+    ['2026-08-25', { kind: 'late', daysLate: 19 }],
+    ['2026-10-05', { kind: 'lapsed', since: '2026-07-09' }],
+  ])('on %s is %j', (today, status) => {
+    expect(on(today, [period('2026-07-09')]).status).toEqual(status);
+  });
+
+  it('lets her give the end of a period that closed by itself, within the limit', () => {
+    const periods = [period('2026-07-09')];
+    expect(on('2026-07-23', periods).awaitingEnd.id).toBe(periods[0].id);
+    expect(on('2026-07-24', periods).awaitingEnd).toBeNull();
+    expect(on('2026-07-14', [period('2026-07-09', '2026-07-12')]).awaitingEnd).toBeNull();
+  });
+});
+
+describe('calendar marks', () => {
+  const periods = history('2026-03-01', [28, 28]);
+  const datesWith = (marks, has) =>
+    Object.keys(marks)
+      .filter(date => has(marks[date]))
+      .sort();
+
+  it('draws May', () => {
+    const marks = calendarMarks(on('2026-05-01', periods), '2026-04-27', '2026-05-31');
+    const days = (first, last) => datesBetween(`2026-${first}`, `2026-${last}`);
+    expect(datesWith(marks, mark => mark.period === 'logged')).toEqual(days('04-27', '04-30'));
+    expect(datesWith(marks, mark => mark.period === 'predicted')).toEqual(days('05-24', '05-28'));
+    expect(datesWith(marks, mark => mark.fertile)).toEqual(days('05-05', '05-11'));
+    expect(datesWith(marks, mark => mark.ovulation)).toEqual(['2026-05-10']);
+  });
+
+  it('looks three cycles ahead, unless she is late', () => {
+    const starts = today => cyclesAhead(on(today, periods)).map(cycle => cycle.periodStart);
+    expect(starts('2026-05-24')).toEqual(['2026-05-24', '2026-06-21', '2026-07-19']);
+    expect(starts('2026-05-25')).toEqual(['2026-05-24']);
+  });
+
+  it('draws an open period as logged up to today, then as predicted', () => {
+    const outlook = on('2026-03-02', [period('2026-03-01')]);
+    expect(calendarMarks(outlook, '2026-03-02', '2026-03-03')).toEqual({
+      '2026-03-02': { period: 'logged' },
+      '2026-03-03': { period: 'predicted' },
+    });
+  });
+
+  it('draws only what she logged while estimates are paused', () => {
+    const outlook = on('2026-03-01', [period('2026-03-01')], { estimates_paused: true });
+    expect(outlook.status).toEqual({ kind: 'paused' });
+    expect(calendarMarks(outlook, '2026-01-01', '2026-12-31')).toEqual({
+      '2026-03-01': { period: 'logged' },
+    });
+  });
+
+  it('marks a day the same in any range that holds it', () => {
+    fc.assert(
+      fc.property(anyDate, anyLengths, fc.nat(400), (first, lengths, offset) => {
+        const all = history(first, lengths);
+        const outlook = on(addDays(all.at(-1).start_date, 10), all);
+        const whole = calendarMarks(outlook, first, addDays(first, 500));
+        const [from, to] = [addDays(first, offset), addDays(first, offset + 41)];
+        const inside = Object.entries(whole).filter(([date]) => date >= from && date <= to);
+        expect(calendarMarks(outlook, from, to)).toEqual(Object.fromEntries(inside));
+      }),
+      seeded,
+    );
+  });
+});
+
+describe('logged flow', () => {
+  const october = period('2026-10-13', '2026-10-14');
+  const outlook = on('2026-11-30', [october]);
+
+  it('on 13, 14 and 17 October offers to extend one period', () => {
+    expect(offerForFlow('2026-10-14', 'light', outlook)).toBeNull();
+    expect(offerForFlow('2026-10-17', 'light', outlook)).toMatchObject({
+      kind: 'extend',
+      period: october,
+      dates: { start_date: '2026-10-13', end_date: '2026-10-17' },
+    });
+  });
+
+  it('just before a period offers to move its start', () => {
+    expect(offerForFlow('2026-10-12', 'heavy', outlook)).toMatchObject({
+      kind: 'extend',
+      dates: { start_date: '2026-10-12', end_date: '2026-10-14' },
+    });
+  });
+
+  it('far from any period, or past the longest one allowed, offers to start one', () => {
+    expect(offerForFlow('2026-11-10', 'medium', outlook).kind).toBe('start');
+    const longest = on('2026-11-30', [period('2026-10-01', '2026-10-15')]);
+    expect(offerForFlow('2026-10-16', 'medium', longest).kind).toBe('start');
+  });
+
+  it('of "none" offers to end a period whose end she has not given', () => {
+    const open = on('2026-10-16', [period('2026-10-13')]);
+    expect(offerForFlow('2026-10-16', 'none', open)).toMatchObject({
+      kind: 'end',
+      dates: { end_date: '2026-10-15', end_assumed: false },
+    });
+    expect(offerForFlow('2026-10-14', 'none', outlook)).toBeNull();
+  });
+
+  it('offers nothing for a day with only a mood', () => {
+    expect(offerForFlow('2026-11-10', null, outlook)).toBeNull();
+  });
+});
+
+describe('summaries', () => {
+  it('keep assumed and open ends out of her usual period length', () => {
+    const unknown = [period('2026-03-01', '2026-03-09', true), period('2026-04-01')];
+    expect(usualPeriodLength(unknown)).toBeNull();
+    expect(usualPeriodLength([...unknown, period('2026-02-01', '2026-02-04')])).toEqual({
+      days: 4,
+      periods: 1,
+    });
+  });
+
+  it('count recent symptoms, and how many fell in a period', () => {
+    const logs = [
+      { date: '2025-01-01', symptoms: ['acne'] },
+      { date: '2026-03-02', symptoms: ['constructor', 'cramps'] },
+      { date: '2026-03-20', symptoms: ['cramps'] },
+    ];
+    expect(frequentSymptoms(logs, history('2026-03-01', []), '2026-04-01')).toEqual([
+      { symptom: 'cramps', days: 2, periodDays: 1 },
+      { symptom: 'constructor', days: 1, periodDays: 1 },
+    ]);
+  });
+});

@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { anyDate, period, seeded } from '../../testing/cycles';
+import { addDays } from '../common';
+import { checkPeriod, closeOpenPeriods } from './periods';
+import { formatSpan } from './spans';
+
+const today = '2026-06-01';
+const march = period('2026-03-01', '2026-03-05');
+
+describe('checkPeriod', () => {
+  it('refuses an overlap and names the clashing dates', () => {
+    expect(checkPeriod(period('2026-03-03', '2026-03-07'), [march], today)).toEqual({
+      code: 'period_overlap',
+      message: 'These dates overlap your period of 1–5 Mar 2026.',
+    });
+  });
+
+  it.each([
+    ['2026-03-05', '2026-03-08', 'period_overlap'],
+    ['2026-02-25', '2026-03-01', 'period_overlap'],
+    ['2026-02-27', '2026-03-08', 'period_overlap'],
+    ['2026-02-27', null, 'period_overlap'],
+    ['2026-02-26', null, undefined],
+    ['2026-03-06', '2026-03-06', undefined],
+    ['2026-04-02', '2026-04-01', 'end_before_start'],
+    ['2026-04-01', '2026-04-15', undefined],
+    ['2026-04-01', '2026-04-16', 'period_too_long'],
+    ['2026-06-01', '2026-06-01', undefined],
+    ['2026-06-02', null, 'start_in_future'],
+    ['2026-05-30', '2026-06-02', 'end_in_future'],
+  ])('%s to %s gives %s', (start, end, code) => {
+    expect(checkPeriod(period(start, end), [march], today)?.code).toBe(code);
+  });
+
+  it('lets an entry replace its earlier version', () => {
+    expect(checkPeriod({ ...march, end_date: '2026-03-07' }, [march], today)).toBeNull();
+  });
+
+  it.each([period('2026-03-01'), period('2026-03-01', '2026-03-05', true)])(
+    'lets an end that she never gave yield, except in its first three days',
+    earlier => {
+      expect(checkPeriod(period('2026-03-04'), [earlier], today)).toBeNull();
+      expect(checkPeriod(period('2026-03-03'), [earlier], today)?.message).toBe(
+        'These dates overlap your period that started on 1 Mar 2026.',
+      );
+    },
+  );
+
+  it('takes bleeding from 31 January to 2 February as one period', () => {
+    const entry = period('2026-01-31', '2026-02-02');
+    expect(checkPeriod(entry, [], today)).toBeNull();
+    expect(checkPeriod(period('2026-02-01'), [entry], today)?.message).toContain(
+      '31 Jan – 2 Feb 2026',
+    );
+  });
+});
+
+describe('closeOpenPeriods', () => {
+  const open = period('2026-03-01');
+
+  it('waits until the usual last day has passed', () => {
+    expect(closeOpenPeriods([open], 5, '2026-03-05')[0]).toBe(open);
+    expect(closeOpenPeriods([open], 5, '2026-03-06')).toEqual([
+      period('2026-03-01', '2026-03-05', true),
+    ]);
+  });
+
+  it.each([open, period('2026-03-01', '2026-03-05', true)])(
+    'ends on the day before an earlier next entry',
+    first => {
+      expect(closeOpenPeriods([period('2026-03-04'), first], 5, '2026-03-04')).toEqual([
+        period('2026-03-01', '2026-03-03', true),
+        period('2026-03-04'),
+      ]);
+    },
+  );
+
+  it('leaves closed periods alone when her usual length changes', () => {
+    const closed = closeOpenPeriods([open], 5, today);
+    expect(closeOpenPeriods(closed, 8, today)[0]).toBe(closed[0]);
+  });
+});
+
+it('never lets accepted entries share a day, in whatever order they come', () => {
+  const attempt = fc.tuple(fc.nat(60), fc.option(fc.integer({ min: -2, max: 17 }), { freq: 2 }));
+  fc.assert(
+    fc.property(
+      anyDate,
+      fc.array(attempt, { minLength: 5, maxLength: 25 }),
+      fc.integer({ min: 1, max: 15 }),
+      (now, attempts, usual) => {
+        let kept = [];
+        attempts.forEach(([daysAgo, length], index) => {
+          const start = addDays(now, -daysAgo);
+          const end = length === null ? null : addDays(start, length);
+          const entry = { ...period(start, end), id: String(index) };
+          if (!checkPeriod(entry, kept, now)) kept = closeOpenPeriods([...kept, entry], usual, now);
+        });
+        kept.forEach((entry, index) => {
+          expect(checkPeriod(entry, kept, now)).toBeNull();
+          if (index > 0) expect(kept[index - 1].end_date < entry.start_date).toBe(true);
+        });
+      },
+    ),
+    seeded,
+  );
+});
+
+it.each([
+  ['2026-05-05', '2026-05-05', '5 May'],
+  ['2026-05-05', '2026-05-11', '5–11 May'],
+  ['2026-12-30', '2027-01-02', '30 Dec – 2 Jan'],
+])('writes %s to %s as %s', (first, last, words) => {
+  expect(formatSpan(first, last)).toBe(words);
+});
