@@ -1,0 +1,139 @@
+import { http } from '@api/client';
+import { queryClient } from '@api/queryClient';
+import { deleteAccount } from '@api/services/account';
+import { decline, openLink, revokeEndedSignIn, signOut, switchTo } from '@api/services/auth';
+import notifee from '@notifee/react-native';
+import { storage } from '@platform/storage';
+import * as Keychain from 'react-native-keychain';
+import { TEST_ACCOUNT } from '../../testing/fakeAuth';
+import { installMemoryApi } from '../../testing/memoryApi';
+import { accountKey, onRemoveAccountData } from './accountData';
+import { restoreSession, useSession } from './session';
+
+const OTHER = { id: '22222222-2222-4222-8222-222222222222' };
+const HER_KEY = accountKey(TEST_ACCOUNT.id, 'note');
+const everythingStored = async () =>
+  JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+let api;
+
+async function restartApp() {
+  useSession.setState({ status: 'restoring', account: null, ending: null });
+  await restoreSession();
+  return useSession.getState();
+}
+
+beforeEach(async () => {
+  api = installMemoryApi();
+  await api.signIn();
+  await storage.setItem(HER_KEY, 'private');
+  jest.clearAllMocks();
+});
+
+it('keeps the refresh token in the keychain of this device, and no token in AsyncStorage', async () => {
+  api.auth.expireAccessTokens();
+  await http.get('/account');
+  const [refreshToken] = api.auth.signIns.keys();
+  expect(Keychain.setGenericPassword).toHaveBeenLastCalledWith(
+    expect.any(String),
+    refreshToken,
+    expect.objectContaining({ accessible: expect.stringContaining('ThisDeviceOnly') }),
+  );
+  expect(await everythingStored()).not.toMatch(new RegExp(`${refreshToken}|eyJ`));
+});
+
+it('restores the sign-in with no network', async () => {
+  api.offline = true;
+  expect(await restartApp()).toMatchObject({
+    status: 'signedIn',
+    account: { id: TEST_ACCOUNT.id, role: 'member' },
+  });
+});
+
+it('ignores and revokes a keychain item that outlived an uninstall', async () => {
+  await storage.clear();
+  expect((await restartApp()).status).toBe('signedOut');
+  await revokeEndedSignIn();
+  expect(api.auth.signIns.size).toBe(0);
+  expect(Keychain.entries.size).toBe(0);
+});
+
+it('empties the cache on every change of account, and on no refresh', async () => {
+  queryClient.setQueryData(['appointments'], ['hers']);
+  api.auth.expireAccessTokens();
+  await http.get('/account');
+  expect(queryClient.getQueryData(['appointments'])).toEqual(['hers']);
+  await api.signIn(OTHER);
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+it("removes her data and reminders on signing out, and nobody else's", async () => {
+  const othersKey = accountKey(OTHER.id, 'note');
+  await storage.setItem(othersKey, 'unsynced');
+  const remover = jest.fn();
+  const unregister = onRemoveAccountData(remover);
+  await signOut();
+  unregister();
+  expect(await everythingStored()).not.toContain(TEST_ACCOUNT.id);
+  expect(await storage.getItem(othersKey)).toBe('unsynced');
+  expect(remover).toHaveBeenCalledWith(TEST_ACCOUNT.id);
+  expect(notifee.cancelAllNotifications).toHaveBeenCalled();
+});
+
+it('finishes an interrupted removal at the next start', async () => {
+  jest.spyOn(storage, 'removeMany').mockRejectedValueOnce(new Error('Killed'));
+  await expect(signOut()).rejects.toThrow('Killed');
+  expect((await restartApp()).status).toBe('signedOut');
+  expect(await storage.getItem(HER_KEY)).toBeNull();
+});
+
+it('signs out while offline, stays out, and revokes the sign-in later', async () => {
+  api.offline = true;
+  await signOut();
+  expect((await restartApp()).status).toBe('signedOut');
+  expect(api.auth.signIns.size).toBe(1);
+  api.offline = false;
+  await revokeEndedSignIn();
+  expect(api.auth.signIns.size).toBe(0);
+  expect(Keychain.entries.size).toBe(0);
+});
+
+it('keeps her logs, but not her reminders, when the sign-in expires', async () => {
+  api.auth.endEverySignIn();
+  await http.get('/account').catch(() => {});
+  expect(await restartApp()).toMatchObject({ status: 'signedOut', ending: 'expired' });
+  expect(await storage.getItem(HER_KEY)).toBe('private');
+  expect(notifee.cancelAllNotifications).toHaveBeenCalled();
+});
+
+it('removes nothing until the server has taken the deletion', async () => {
+  api.offline = true;
+  await expect(deleteAccount()).rejects.toThrow('Network Error');
+  expect(await storage.getItem(HER_KEY)).toBe('private');
+  api.offline = false;
+  await deleteAccount();
+  expect(api.deletionRequests).toMatchObject([{ status: 'pending' }]);
+  expect(useSession.getState().ending).toBe('deleted');
+  expect(await storage.getItem(HER_KEY)).toBeNull();
+});
+
+describe('a link for another account', () => {
+  let offered;
+  beforeEach(async () => {
+    api.once('POST /auth/magic-link/verify', () => api.auth.issue(OTHER));
+    offered = await openLink({ token: 'mailed' });
+  });
+
+  it('changes nothing when she declines it', async () => {
+    await decline(offered);
+    api.auth.expireAccessTokens();
+    expect((await http.get('/account')).data.id).toBe(TEST_ACCOUNT.id);
+    expect(api.auth.signIns.size).toBe(1);
+  });
+
+  it('signs the first account out when she takes it', async () => {
+    await switchTo(offered);
+    expect((await http.get('/account')).data.id).toBe(OTHER.id);
+    expect(await storage.getItem(HER_KEY)).toBeNull();
+    expect(api.auth.signIns.size).toBe(1);
+  });
+});
