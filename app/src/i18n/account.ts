@@ -1,0 +1,183 @@
+import { APP_NAME, MAGIC_LINK_MINUTES, PASSWORD_MIN_LENGTH } from '@marea/core';
+import { plural } from './common';
+
+export const fields = {
+  email: 'Email',
+  password: 'Password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  passwordHint: `At least ${PASSWORD_MIN_LENGTH} characters.`,
+  name: 'Your name',
+};
+
+export const welcome = {
+  tagline: 'Your cycle and your moods, a day at a time.',
+  choice: 'Sign up or sign in',
+  signUp: 'Sign up',
+  signIn: 'Sign in',
+  createAccount: 'Create account',
+  sendLink: 'Email me a sign-in link',
+  forgotten: 'Forgotten password?',
+  privacy: 'Privacy',
+  offline: 'You’re offline. Connect to sign in.',
+  linkSentTitle: 'Check your email',
+  linkSent: (email: string): string =>
+    `A link is on its way to ${email}. It works once, for ${MAGIC_LINK_MINUTES} minutes. If you can’t see it, look in your spam folder.`,
+  thenSetPassword: 'It signs you in. You can then choose a new password in Settings.',
+  ending: {
+    signedOut: 'You’re signed out, and your data is off this device.',
+    expired: 'Your sign-in has ended. Sign in again, and anything that was waiting will sync.',
+    deleted: 'Your account is closed. Your records will be removed within 30 days.',
+  },
+};
+
+export const link = {
+  openingTitle: 'Opening your link',
+  failedTitle: 'This link didn’t work',
+  signedIn: (email: string): string => `Signed in as ${email}`,
+  confirmed: (email: string): string => `${email} is confirmed`,
+  proofTitle: 'Is this your account?',
+  proof:
+    'An account was made with this address, but never confirmed. Enter its password, or open the link on a device that is signed in to it.',
+  proofPassword: 'Account password',
+  confirm: 'Confirm and sign in',
+  noProof:
+    'Didn’t make it, or can’t get in? Use this address for a new, empty account. The earlier one keeps its logs, but this address will no longer open it.',
+  startAnew: 'Start a new account',
+  anewTitle: 'Start an empty account?',
+  anew: 'You won’t see anything that was logged in the earlier account. If it is yours and you’re signed in to it nowhere else, you will lose your way back to it.',
+  anewConfirm: 'Yes, start empty',
+  otherTitle: 'Switch accounts?',
+  other: (email: string | null): string =>
+    `This link is for ${email ?? 'another account'}, and you’re signed in to a different account. Switching signs that one out and removes its data from this device.`,
+  switch: 'Switch accounts',
+  stay: 'Stay signed in',
+};
+
+export const onboarding = {
+  title: 'Welcome',
+  intro: 'A few details to start your estimates. You can change them all later.',
+  nameHint: 'A first name or a nickname will do.',
+  lastPeriod: 'First day of your last period',
+  lastPeriodHint: 'Optional. Leave it empty if you’re not sure.',
+  periodLength: 'Usual period length',
+  cycleLength: 'Usual cycle length',
+  lengthsHint:
+    'A cycle runs from the first day of one period to the first day of the next. Not sure? Leave these as they are.',
+  finish: 'Continue',
+};
+
+export const settings = {
+  title: 'Settings',
+  you: 'You',
+  name: 'Name',
+  nameSaved: 'Name saved',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  tags: 'Mood tags',
+  tagsDetail: 'Rename, merge, hide or delete',
+  data: 'Your data',
+  privacyDetail: 'What is stored, and who can read it',
+  exportDetail: 'Take a copy as JSON or CSV',
+  needsConnection: 'You’re offline. This needs a connection.',
+};
+
+export const syncText = {
+  synced: 'Everything is synced',
+  syncedDetail: 'Your logs are on this device and in your account.',
+  waiting: (count: number): string => `${plural(count, 'change')} waiting to sync`,
+  waitingDetail: 'Saved on this device, and sent when the server can be reached.',
+  failed: 'The last sync didn’t finish',
+  now: 'Sync now',
+};
+
+export const address = {
+  title: 'Email address',
+  unconfirmed: 'Not confirmed',
+  missing: 'No address',
+  missingBody:
+    'The owner of your unconfirmed address has taken it for an account of their own. They can’t see your logs. Add a new address now, or you won’t be able to sign in again.',
+  unconfirmedBody: (email: string): string =>
+    `Open the link sent to ${email}. Until you do, a forgotten password could lock you out. If the address is wrong, correct it below.`,
+  pendingBody: (email: string): string =>
+    `Your address changes to ${email} once you open the link sent there.`,
+  confirmedBody: (email: string): string => `You sign in with ${email}, which is confirmed.`,
+  add: 'Add an address',
+  resend: 'Send the link again',
+  sent: (email: string | null): string => `Link sent to ${email}`,
+  newAddress: 'New email',
+  save: 'Save address',
+};
+
+export const password = {
+  change: 'Change password',
+  set: 'Set a password',
+  effect: 'Saving signs out your other devices.',
+  forgotten: 'Forgotten it? Email me a link',
+  linkSent: 'Link sent. Open it on this device, then choose a new password.',
+  save: 'Save password',
+  saved: 'Password saved',
+};
+
+export const exportText = {
+  title: 'Export',
+  csvTitle: 'Day logs, for a spreadsheet',
+  csvBody: 'One row a day, with flow, symptoms, mood, tags and note. Works offline.',
+  csv: 'Export CSV',
+  jsonTitle: 'Everything',
+  jsonBody: 'Your account and every record of yours, with changes that are still waiting to sync.',
+  json: 'Export JSON',
+  offline: 'You’re offline. The CSV still works.',
+  care: 'These files are not encrypted. Anyone who has one can read it.',
+};
+
+export const leaving = {
+  signOut: 'Sign out',
+  question: 'Sign out?',
+  body: 'Your logs stay in your account, and are removed from this device.',
+  unsynced: (count: number): string =>
+    `${plural(count, 'change')} on this device ${count === 1 ? 'has' : 'have'} not synced yet, and will be lost for good. Stay signed in and connect to keep everything.`,
+  noWayBack: 'Your account has no address, so you won’t be able to sign in to it again.',
+  anyway: 'Sign out anyway',
+  stay: 'Stay signed in',
+};
+
+export const deletion = {
+  title: 'Delete account',
+  effects: [
+    'You are signed out everywhere, and nobody can open the account again.',
+    'Your data is removed from this device at once.',
+    'Your logs, periods, appointments, messages and requests are removed from the server within 30 days.',
+  ],
+  exportFirst: 'Export your data first',
+  start: 'Delete my account',
+  question: 'Delete your account?',
+  body: 'This cannot be undone.',
+  confirm: 'Delete for good',
+};
+
+export const privacy = {
+  title: 'Privacy',
+  sections: [
+    {
+      title: 'What is stored',
+      body: 'Your email address, name and settings, and what you enter: periods, day logs, questions to the assistant, appointments, messages and care requests. Your password is kept only as a hash.',
+    },
+    {
+      title: 'Where',
+      body: `On this device and on the server that runs ${APP_NAME}, encrypted on the way between them. There are no adverts or analytics, and the app talks to no other server. Emails go through the operator’s mail provider, and hold no health data.`,
+    },
+    {
+      title: 'Who can read it',
+      body: 'In the app, only you can read your periods and day logs. A professional sees your name and the bookings, messages and care requests that involve them. An admin sees care requests and deletion requests.',
+    },
+    {
+      title: 'What this doesn’t protect against',
+      body: 'Your data is not end-to-end encrypted. Whoever runs the server can read its database, and could be made to hand it over by law. Anyone who can unlock this device can open the app, so sign out on one that you share.',
+    },
+    {
+      title: 'Leaving',
+      body: 'Signing out removes your data from this device. Deleting your account removes your records from the server within 30 days, though copies can remain for a time in the operator’s backups. You can export everything first.',
+    },
+  ],
+};

@@ -1,0 +1,74 @@
+import { isTemporary } from '@api/errors';
+import { Button, ErrorState, Sheet, Skeleton, Stack, Text } from '@components/ui';
+import { link } from '@i18n/account';
+import { common } from '@i18n/common';
+import { type ReactElement, useState } from 'react';
+import { LinkProof } from './components/LinkProof';
+import { type LinkFlow, type LinkStep, useLinkFlow } from './useLinkFlow';
+
+const TITLES: Record<LinkStep['name'], string> = {
+  opening: link.openingTitle,
+  proof: link.proofTitle,
+  anew: link.anewTitle,
+  other: link.otherTitle,
+  failed: link.failedTitle,
+};
+
+function StepBody({ step, flow }: { step: LinkStep; flow: LinkFlow }): ReactElement {
+  switch (step.name) {
+    case 'opening':
+      return <Skeleton rows={1} />;
+    case 'failed':
+      return (
+        <ErrorState error={step.error} onRetry={isTemporary(step.error) ? step.retry : undefined} />
+      );
+    case 'proof':
+      return <LinkProof token={step.token} flow={flow} />;
+    case 'anew':
+      return (
+        <>
+          <Text>{link.anew}</Text>
+          <Stack gap="sm">
+            <Button
+              label={link.anewConfirm}
+              onPress={() => flow.start({ token: step.token, new_account: true })}
+            />
+            <Button
+              variant="secondary"
+              label={common.back}
+              onPress={() => flow.goTo({ ...step, name: 'proof' })}
+            />
+          </Stack>
+        </>
+      );
+    case 'other':
+      return (
+        <>
+          <Text>{link.other(step.email)}</Text>
+          <Stack gap="sm">
+            <Button label={link.switch} onPress={() => flow.takeOther(step.tokens)} />
+            <Button variant="secondary" label={link.stay} onPress={flow.close} />
+          </Stack>
+        </>
+      );
+  }
+}
+
+/** Mount it once, where a change of account does not unmount it. */
+export function SignInLink(): ReactElement | null {
+  const flow = useLinkFlow();
+  // The last step stays on the sheet while it slides away.
+  const [shown, setShown] = useState(flow.step);
+  if (flow.step && flow.step !== shown) setShown(flow.step);
+  if (!shown) return null;
+  return (
+    <Sheet
+      visible={flow.step !== null}
+      title={TITLES[shown.name]}
+      onClose={flow.close}
+      onHidden={() => setShown(null)}
+    >
+      <StepBody step={shown} flow={flow} />
+    </Sheet>
+  );
+}

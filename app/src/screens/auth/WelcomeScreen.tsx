@@ -1,0 +1,72 @@
+import { revokeEndedSignIn } from '@api/services/auth';
+import { Button, Notice, OfflineBanner, Row, Sheet, Text } from '@components/ui';
+import { privacy, welcome } from '@i18n/account';
+import { common, emergency } from '@i18n/common';
+import { APP_NAME } from '@marea/core';
+import { PrivacyNotes } from '@screens/settings/components/PrivacyNotes';
+import { useOnline } from '@store/connection';
+import { showEmergency } from '@store/overlays';
+import { useSession } from '@store/session';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Emblem } from './components/Emblem';
+import { HeroPage } from './components/HeroPage';
+import { SignInForm } from './components/SignInForm';
+
+export function WelcomeScreen(): ReactElement {
+  const online = useOnline();
+  const ending = useSession(session => session.ending);
+  const [readingPrivacy, setReadingPrivacy] = useState(false);
+
+  useEffect(() => {
+    if (online) void revokeEndedSignIn();
+  }, [online]);
+
+  const hero = (
+    <>
+      <Emblem />
+      <Text role="heading" variant="display" color="onHeader">
+        {APP_NAME}
+      </Text>
+      <Text color="onHeader" centred>
+        {welcome.tagline}
+      </Text>
+    </>
+  );
+  const below = (
+    <>
+      <Text variant="small" color="quiet" centred>
+        {common.disclaimer}
+      </Text>
+      <Row wrap>
+        <Button
+          fill
+          variant="plain"
+          icon="privacy"
+          label={welcome.privacy}
+          onPress={() => setReadingPrivacy(true)}
+        />
+        <Button
+          fill
+          variant="plainDanger"
+          icon="emergency"
+          label={emergency.link}
+          onPress={showEmergency}
+        />
+      </Row>
+      <Sheet
+        visible={readingPrivacy}
+        title={privacy.title}
+        onClose={() => setReadingPrivacy(false)}
+      >
+        <PrivacyNotes />
+      </Sheet>
+    </>
+  );
+  return (
+    <HeroPage hero={hero} below={below}>
+      {ending && <Notice message={welcome.ending[ending]} />}
+      <OfflineBanner message={welcome.offline} />
+      <SignInForm />
+    </HeroPage>
+  );
+}
