@@ -1,1 +1,4 @@
+export * from './lastWrite';
 export * from './records';
+export * from './schemas';
+export * from './wire';

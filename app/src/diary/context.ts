@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import type { Diary } from './diary';
+
+export const DiaryContext = createContext<Diary | null>(null);

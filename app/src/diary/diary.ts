@@ -1,0 +1,30 @@
+import { createActions, type DiaryActions } from './actions';
+import type { DiaryPorts } from './ports';
+import { DiaryStore } from './store';
+import { DiarySync } from './sync';
+import { createViews, type DiaryViews } from './views';
+
+export interface Diary {
+  store: DiaryStore;
+  views: DiaryViews;
+  actions: DiaryActions;
+  sync: DiarySync;
+  /** Calls the listener after each edit that has to reach the server. */
+  onEdit(listener: () => void): () => void;
+}
+
+/** One account's diary on this device. Call `store.open()` before anything else. */
+export function createDiary(accountId: string, ports: DiaryPorts): Diary {
+  const store = new DiaryStore(accountId, ports);
+  const listeners = new Set<() => void>();
+  return {
+    store,
+    views: createViews(),
+    actions: createActions(store, ports, () => listeners.forEach(listener => listener())),
+    sync: new DiarySync(accountId, store, ports),
+    onEdit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { LIMITS, type DiaryStream, type Refusal } from '@marea/core';
+import { documentsOf, type Meta } from './documents';
+import { withPending, type Entries, type PendingEdit } from './entries';
+import { firstId } from './periodEntries';
+import type { WireRecord } from './ports';
+import type { Transaction } from './store';
+import { STREAMS } from './streams';
+
+/** The fields of one record that she edited together. */
+export interface Outgoing {
+  document: string;
+  key: string;
+  edits: Record<string, PendingEdit>;
+  item: WireRecord;
+  refusal?: Refusal;
+}
+
+/** A character of JSON is at most three bytes, so this stays well inside the body limit. */
+const BATCH_CHARACTERS = LIMITS.jsonBodyBytes / 4;
+
+export function pendingDocuments(meta: Meta, stream: DiaryStream): string[] {
+  return documentsOf(meta, stream).filter(name => meta.documents[name]);
+}
+
+export async function collectOutgoing(
+  { meta, open }: Transaction,
+  stream: DiaryStream,
+): Promise<Outgoing[]> {
+  const outgoing = new Map<string, Outgoing>();
+  for (const document of pendingDocuments(meta, stream)) {
+    for (const [key, { identity, pending = {} }] of await open(document)) {
+      for (const [field, edit] of Object.entries(pending)) {
+        const { at, series } = edit;
+        const group = `${at} ${series} ${key}`;
+        const item = { ...identity, edited_at: new Date(at).toISOString(), series };
+        const write: Outgoing = outgoing.get(group) ?? { document, key, edits: {}, item };
+        write.edits[field] = edit;
+        Object.assign(write.item, STREAMS[stream].wireFields(field, edit.value));
+        outgoing.set(group, write);
+      }
+    }
+  }
+  return [...outgoing.values()];
+}
+
+export function inBatches(outgoing: Outgoing[]): Outgoing[][] {
+  const batches: Outgoing[][] = [];
+  let characters = 0;
+  for (const write of outgoing) {
+    const size = JSON.stringify(write.item).length;
+    const last = batches[batches.length - 1];
+    if (last && last.length < LIMITS.itemsPerWrite && characters + size <= BATCH_CHARACTERS) {
+      last.push(write);
+      characters += size;
+    } else {
+      batches.push([write]);
+      characters = size;
+    }
+  }
+  return batches;
+}
+
+/**
+ * Clears the pending flags of a write whose outcome has been pulled, except on fields that she
+ * has edited again. A refused period is set aside for her. Anything else that is refused, such as
+ * a day ahead of the server's calendar, stays pending and is sent again.
+ */
+export function settle(entries: Entries, stream: DiaryStream, write: Outgoing): void {
+  const { refusal } = write;
+  if (refusal && stream !== 'periods') return;
+  const key = stream === 'periods' ? firstId(entries, write.key) : write.key;
+  const entry = entries.get(key);
+  if (!entry) return;
+  const pending = { ...entry.pending };
+  let { rejected } = entry;
+  for (const [field, sent] of Object.entries(write.edits)) {
+    if (pending[field]?.at !== sent.at || pending[field].series !== sent.series) continue;
+    delete pending[field];
+    if (refusal) rejected = { ...refusal, value: sent.value };
+  }
+  entries.set(key, withPending({ ...entry, rejected }, pending));
+}
+
+/** Queues the whole diary under its own edit times, for a server that has lost some of it. */
+export async function requeueAll({ meta, open }: Transaction, series: string): Promise<void> {
+  meta.cursors = {};
+  for (const document of Object.keys(meta.documents)) {
+    const entries = await open(document);
+    for (const [key, entry] of entries) {
+      const pending = { ...entry.pending };
+      for (const [field, held] of Object.entries(entry.synced)) {
+        pending[field] ??= { ...held, series };
+      }
+      entries.set(key, withPending({ ...entry, synced: {} }, pending));
+    }
+  }
+}

@@ -1,0 +1,166 @@
+import {
+  closeOpenPeriods,
+  type CalendarDate,
+  type DayLog,
+  type Period,
+  type ProfileFields,
+  type Refusal,
+  type TagRecord,
+} from '@marea/core';
+import { useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { DiaryActions } from '@diary/actions';
+import { DiaryContext } from '@diary/context';
+import type { Diary } from '@diary/diary';
+import { documentsOf, DRAFTS, monthDocument, PREFERENCES } from '@diary/documents';
+import { refusalOf } from '@diary/errors';
+import type { SyncState } from '@diary/sync';
+import type { RejectedPeriod } from '@diary/views';
+import { useToday } from './useToday';
+
+export type { DiaryActions, TagChange, Undoable } from '@diary/actions';
+export type { RejectedPeriod } from '@diary/views';
+
+function useOpenDiary(): Diary {
+  const diary = useContext(DiaryContext);
+  if (!diary) throw new Error('The diary hooks need a DiaryProvider above them.');
+  return diary;
+}
+
+/**
+ * The actions, always the same object.
+ *
+ *     const { undo } = await diary.saveDay(today, { mood: 4 });
+ *     await diary.saveDay(today, day => ({ mood_tags: [...day.mood_tags, 'calm'] }));
+ */
+export function useDiary(): DiaryActions {
+  return useOpenDiary().actions;
+}
+
+export interface Loading {
+  /** False while months are being read from the device. Do not show "no entries" until true. */
+  loaded: boolean;
+  /** Set when the device could not be read. */
+  error: Refusal | null;
+  retry(): void;
+}
+
+const NO_DAYS: DayLog[] = [];
+
+/** The logged days from `first` to `last`, in date order. Reads only the months between them. */
+export function useDays(first: CalendarDate, last: CalendarDate): Loading & { days: DayLog[] } {
+  const { store, views } = useOpenDiary();
+  const [from, to] = [monthDocument(first), monthDocument(last)];
+  const months = useStore(
+    store.state,
+    useShallow(({ meta }) =>
+      documentsOf(meta, 'day-logs').filter(name => name >= from && name <= to),
+    ),
+  );
+  const loaded = useStore(store.state, state => months.every(name => state.documents.has(name)));
+  const days = useStore(
+    store.state,
+    useShallow(state =>
+      loaded
+        ? months
+            .flatMap(name => views.month(state, name))
+            .filter(day => day.date >= first && day.date <= last)
+        : NO_DAYS,
+    ),
+  );
+
+  const [failure, setFailure] = useState<Refusal | null>(null);
+  const retry = useCallback(() => {
+    setFailure(null);
+    store.load(months).catch(cause => setFailure(refusalOf(cause)));
+  }, [store, months]);
+  useEffect(retry, [retry]);
+
+  const error = loaded ? null : failure;
+  return useMemo(() => ({ days, loaded, error, retry }), [days, loaded, error, retry]);
+}
+
+/** `day` is undefined when nothing is logged, and until `loaded`. */
+export function useDay(date: CalendarDate): Loading & { day: DayLog | undefined } {
+  const range = useDays(date, date);
+  return useMemo(() => {
+    const { days, ...loading } = range;
+    return { ...loading, day: days[0] };
+  }, [range]);
+}
+
+/** Her whole history. Its cost grows with the years, so keep it off Home and Insights. */
+export function useAllDays(): Loading & { days: DayLog[] } {
+  return useDays('0000-01-01', '9999-12-31');
+}
+
+export function useProfile(): ProfileFields {
+  const { store, views } = useOpenDiary();
+  return useStore(store.state, views.profile);
+}
+
+/** In date order. One whose usual length has passed has its assumed end. */
+export function usePeriods(): Period[] {
+  const { store, views } = useOpenDiary();
+  const stored = useStore(store.state, views.periods);
+  const length = useStore(store.state, state => views.profile(state).period_length);
+  const today = useToday();
+  return useMemo(() => closeOpenPeriods(stored, length, today), [stored, length, today]);
+}
+
+/** Entries that the server refused. They are not in `usePeriods` until she resolves them. */
+export function useRejectedPeriods(): RejectedPeriod[] {
+  const { store, views } = useOpenDiary();
+  return useStore(store.state, views.rejectedPeriods);
+}
+
+export function useTagRecords(): TagRecord[] {
+  const { store, views } = useOpenDiary();
+  return useStore(store.state, views.tags);
+}
+
+function useLocalValue<Value>(document: string, name: string): Value | undefined {
+  const { store } = useOpenDiary();
+  return useStore(store.state, state => state.documents.get(document)?.get(name) as Value);
+}
+
+/**
+ * Unsaved input that outlives the app, there from the first render. Saving `undefined` clears it.
+ * The value follows the disk, so drive a text field from React state and save alongside.
+ */
+export function useDraft<Value>(
+  name: string,
+): [draft: Value | undefined, save: (draft: Value | undefined) => Promise<void>] {
+  const { saveDraft } = useDiary();
+  const save = useCallback((draft: Value | undefined) => saveDraft(name, draft), [saveDraft, name]);
+  return [useLocalValue<Value>(DRAFTS, name), save];
+}
+
+/** A small setting of this account on this device. It does not sync, and sign-out removes it. */
+export function usePreference<Value>(
+  name: string,
+  fallback: Value,
+): [value: Value, save: (value: Value) => Promise<void>] {
+  const { savePreference } = useDiary();
+  const save = useCallback((value: Value) => savePreference(name, value), [savePreference, name]);
+  const stored = useLocalValue<Value>(PREFERENCES, name);
+  return [stored === undefined ? fallback : stored, save];
+}
+
+export interface SyncStatus extends SyncState {
+  /** Records that exist only on this device so far. */
+  pending: number;
+  /** The first pull has finished, or the account is new: what is missing was never logged. */
+  complete: boolean;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { store, sync } = useOpenDiary();
+  const state = useStore(sync.state);
+  const complete = useStore(store.state, ({ meta }) => meta.complete);
+  const pending = useStore(store.state, ({ meta }) =>
+    Object.values(meta.documents).reduce((sum, count) => sum + count, 0),
+  );
+  return useMemo(() => ({ ...state, pending, complete }), [state, pending, complete]);
+}

@@ -1,0 +1,12 @@
+export const diaryText = {
+  cannotOpen: 'Your diary could not be opened',
+  errors: {
+    write_failed: 'This could not be saved on your device. Free some space and try again.',
+    read_failed: 'Your diary could not be read from this device. Nothing was removed. Try again.',
+    newer_format:
+      'Your diary was saved by a newer version of the app. Update the app to open it. Nothing was removed.',
+    diary_closed: 'You have been signed out on this device. Sign in again to go on.',
+    period_missing: 'That period is no longer in your diary.',
+    sync_failed: 'Your diary could not be synced. It is safe on this device.',
+  },
+} as const;
