@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+import type { Subject } from '../subject';
+import { authRoutes } from './authRoutes';
+import { accounts, attemptCounts, deletionRequests, emailLinks, signIns } from './tables';
+
+export const account: Subject = {
+  name: 'account',
+  routes: [authRoutes],
+  tables: [
+    { table: accounts, notExported: 'The export opens with it, as `account`.' },
+    {
+      table: signIns,
+      hers: id => eq(signIns.account_id, id),
+      omit: ['family_hash', 'token_hash', 'previous_token_hash'],
+    },
+    { table: emailLinks, hers: id => eq(emailLinks.account_id, id), omit: ['token_hash'] },
+    {
+      table: attemptCounts,
+      notExported: 'It holds only counters under keyed hashes.',
+      outlastsAccount: 'Its counters expire within an hour.',
+    },
+    {
+      table: deletionRequests,
+      hers: id => eq(deletionRequests.user_id, id),
+      outlastsAccount: 'It is the record that the deletion was done, and holds only a random id.',
+    },
+  ],
+};

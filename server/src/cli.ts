@@ -1,0 +1,32 @@
+import { APP_NAME } from '@marea/core';
+import { Command } from 'commander';
+import manifest from '../package.json';
+import { serve } from './commands/serve';
+import { SetupError } from './errors';
+import { describeError } from './http/logging';
+import { readSettings } from './settings';
+
+// Whatever the server writes is for its owner alone.
+process.umask(0o077);
+
+const program = new Command('marea')
+  .description(
+    `The ${APP_NAME} server. Its settings are environment variables, such as PORT and DATA_DIR.`,
+  )
+  .version(manifest.version);
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the browser app')
+  .action(async () => void (await serve(readSettings(process.env))));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A query's error quotes its parameters; any other is the operator's to read.
+  const isQueryError = error instanceof Error && 'params' in error;
+  console.error(
+    error instanceof SetupError ? error.message : isQueryError ? describeError(error) : error,
+  );
+  process.exit(1);
+}

@@ -1,0 +1,15 @@
+import { chmod, mkdir } from 'node:fs/promises';
+import { SetupError } from './errors';
+
+/** Makes the folder if need be, and closes it to every other user of the machine. */
+export async function makePrivateFolder(path: string): Promise<void> {
+  try {
+    await mkdir(path, { recursive: true, mode: 0o700 });
+    await chmod(path, 0o700);
+  } catch (error) {
+    throw new SetupError(
+      `Cannot use ${path} as a private data folder (${(error as NodeJS.ErrnoException).code}). ` +
+        'Set DATA_DIR to a folder that you own.',
+    );
+  }
+}

@@ -1,0 +1,69 @@
+import pg from 'pg';
+import { ENTER_AS_CALLER, type Identity } from './database';
+
+/** The members of node-postgres's Query that its client calls, which its types leave out. */
+interface ProtocolQuery extends pg.Submittable {
+  prepare(connection: pg.Connection): void;
+  handleDataRow(message: unknown): void;
+  handleCommandComplete(message: unknown, connection: pg.Connection): void;
+}
+type Done = (error: Error | null, result: pg.QueryResult) => void;
+const Query = pg.Query as unknown as new (
+  config: object,
+  values: unknown[],
+  done: Done,
+) => ProtocolQuery;
+
+/**
+ * Sends the caller's check and her statement in one packet, closed by one Sync. They thus share a
+ * transaction and a round trip, and PostgreSQL skips the statement if the check fails.
+ */
+class CallerQuery extends Query {
+  private entered = false;
+
+  constructor(
+    private readonly identity: Identity,
+    config: pg.QueryConfig,
+    values: unknown[],
+    done: Done,
+  ) {
+    super({ ...config, queryMode: 'extended' }, values, done);
+  }
+
+  override prepare(connection: pg.Connection): void {
+    const values = [this.identity.id, this.identity.signInId];
+    connection.bind({ statement: 'enter_as_caller', values }, true);
+    connection.execute({}, true);
+    super.prepare(connection);
+  }
+
+  override handleDataRow(message: unknown): void {
+    if (this.entered) super.handleDataRow(message);
+  }
+
+  override handleCommandComplete(message: unknown, connection: pg.Connection): void {
+    if (this.entered) super.handleCommandComplete(message, connection);
+    this.entered = true;
+  }
+}
+
+const readyClients = new WeakSet<pg.ClientBase>();
+
+export function queryAsCaller(
+  client: pg.ClientBase,
+  identity: Identity,
+  config: pg.QueryConfig,
+  values: unknown[],
+): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) => {
+    const done: Done = (error, result) => (error ? reject(error) : resolve(result));
+    client.query(new CallerQuery(identity, config, values, done));
+  });
+}
+
+/** Once for each connection, before its first `queryAsCaller`. */
+export async function prepareForCallers(client: pg.ClientBase): Promise<void> {
+  if (readyClients.has(client)) return;
+  await client.query(`prepare enter_as_caller (uuid, uuid) as ${ENTER_AS_CALLER}`);
+  readyClients.add(client);
+}

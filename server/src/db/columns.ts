@@ -1,0 +1,22 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { customType, pgPolicy, type AnyPgColumn, type PgPolicy } from 'drizzle-orm/pg-core';
+
+/** A point in time, read and written as ISO 8601 in UTC. */
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp with time zone',
+  fromDriver: value => new Date(value).toISOString(),
+});
+
+export const now = sql`now()`;
+
+/** For policies and for queries on a caller's handle. */
+export const callerId = sql`caller_id()`;
+/** As a subquery it is looked up once a statement, not once a row. */
+export const callerIsAdmin = sql`(select caller_role()) = 'admin'`;
+
+export const isCaller = (column: AnyPgColumn): SQL => sql`${column} = ${callerId}`;
+
+/** The policy for a table whose rows only their owner may read or write. */
+export function ownerOnly(column: AnyPgColumn): PgPolicy {
+  return pgPolicy('owner_only', { using: isCaller(column), withCheck: isCaller(column) });
+}

@@ -1,0 +1,57 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { realpath, rm } from 'node:fs/promises';
+import { connect, createServer } from 'node:net';
+import { join } from 'node:path';
+import lockfile from 'proper-lockfile';
+import { SetupError } from '../errors';
+
+const MAX_SOCKET_PATH = 100;
+
+function socketPath(folder: string): string {
+  const name = `marea-${createHash('sha256').update(folder).digest('hex').slice(0, 32)}`;
+  if (process.platform === 'win32') return `\\\\.\\pipe\\${name}`;
+  const inside = join(folder, 'lock.sock');
+  return Buffer.byteLength(inside) <= MAX_SOCKET_PATH ? inside : `/tmp/${name}.sock`;
+}
+
+async function isHeld(path: string): Promise<boolean> {
+  const socket = connect(path);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch (error) {
+    return !['ENOENT', 'ECONNREFUSED'].includes((error as NodeJS.ErrnoException).code ?? '');
+  } finally {
+    socket.destroy();
+  }
+}
+
+/**
+ * Two processes on one embedded database lose data silently. The holder listens on a socket,
+ * which the system keeps for as long as it lives, even suspended, and not a moment longer.
+ * A lock that goes stale with time could promise neither, so one only guards the takeover.
+ */
+export async function lockFolder(folder: string): Promise<() => Promise<void>> {
+  const path = socketPath(await realpath(folder));
+  const endTakeover = await lockfile.lock(folder, {
+    lockfilePath: join(folder, 'takeover.lock'),
+    stale: 5000,
+    retries: { retries: 80, factor: 1, minTimeout: 100 },
+  });
+  try {
+    if (await isHeld(path))
+      throw new SetupError(
+        `The data folder ${folder} is locked: another Marea process is using it. ` +
+          'Stop that one first, or set DATA_DIR to another folder.',
+      );
+    if (process.platform !== 'win32') await rm(path, { force: true });
+    const holder = createServer(socket => socket.destroy())
+      .listen(path)
+      .unref();
+    await once(holder, 'listening');
+    return async () => void (await once(holder.close(), 'close'));
+  } finally {
+    await endTakeover();
+  }
+}

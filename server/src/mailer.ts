@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { APP_NAME } from '@marea/core';
+import { createTransport } from 'nodemailer';
+import { makePrivateFolder } from './dataFolder';
+import { isLocalOnly, isLoopback, type Settings } from './settings';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export const mailFolder = (settings: Settings): string => join(settings.DATA_DIR, 'mail');
+
+function smtpMailer(url: string, settings: Settings): Mailer {
+  const transport = createTransport({
+    url,
+    // A link opens her account, so it never crosses a network unencrypted.
+    requireTLS: !isLoopback(new URL(url).hostname),
+    connectionTimeout: 5000,
+    greetingTimeout: 5000,
+    socketTimeout: 10_000,
+  });
+  const host = new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname;
+  const from = settings.MAIL_FROM ?? `${APP_NAME} <no-reply@${host}>`;
+  return { send: async mail => void (await transport.sendMail({ ...mail, from })) };
+}
+
+/** Plain text with no transfer encoding, so that a link can be copied from the file as it is. */
+function folderMailer(settings: Settings): Mailer {
+  return {
+    async send({ to, subject, text }) {
+      const folder = mailFolder(settings);
+      await makePrivateFolder(settings.DATA_DIR);
+      await makePrivateFolder(folder);
+      const name = `${new Date().toISOString().replaceAll(':', '')}-${randomUUID()}.eml`;
+      const draft = join(settings.DATA_DIR, `.${name}`);
+      await writeFile(draft, `To: ${to}\nSubject: ${subject}\n\n${text}`, { mode: 0o600 });
+      await rename(draft, join(folder, name));
+    },
+  };
+}
+
+export function createMailer(settings: Settings): Mailer {
+  if (settings.SMTP_URL) return smtpMailer(settings.SMTP_URL, settings);
+  if (isLocalOnly(settings)) return folderMailer(settings);
+  return { send: () => Promise.reject(Object.assign(new Error(), { code: 'SMTP_URL_NOT_SET' })) };
+}

@@ -1,0 +1,6 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  // Each test file starts its own database, which takes a while on a busy machine.
+  test: { testTimeout: 120_000, hookTimeout: 120_000, maxWorkers: 2 },
+});
