@@ -8,6 +8,7 @@ export const fields = {
   newPassword: 'New password',
   passwordHint: `At least ${PASSWORD_MIN_LENGTH} characters.`,
   name: 'Your name',
+  nameMissing: 'Enter a name.',
 };
 
 export const welcome = {
@@ -24,6 +25,9 @@ export const welcome = {
   linkSent: (email: string): string =>
     `A link is on its way to ${email}. It works once, for ${MAGIC_LINK_MINUTES} minutes. If you can’t see it, look in your spam folder.`,
   thenSetPassword: 'It signs you in. You can then choose a new password in Settings.',
+  remove: 'Remove my data from this device',
+  removeQuestion: 'Remove your data?',
+  removeConfirm: 'Remove it',
   ending: {
     signedOut: 'You’re signed out, and your data is off this device.',
     expired: 'Your sign-in has ended. Sign in again, and anything that was waiting will sync.',
@@ -65,6 +69,7 @@ export const onboarding = {
   lengthsHint:
     'A cycle runs from the first day of one period to the first day of the next. Not sure? Leave these as they are.',
   finish: 'Continue',
+  days: (count: number): string => plural(count, 'day'),
 };
 
 export const settings = {
@@ -74,7 +79,8 @@ export const settings = {
   nameSaved: 'Name saved',
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
-  tags: 'Mood tags',
+  mood: 'Mood',
+  tags: 'Tags',
   tagsDetail: 'Rename, merge, hide or delete',
   data: 'Your data',
   privacyDetail: 'What is stored, and who can read it',
@@ -84,7 +90,6 @@ export const settings = {
 
 export const syncText = {
   synced: 'Everything is synced',
-  syncedDetail: 'Your logs are on this device and in your account.',
   waiting: (count: number): string => `${plural(count, 'change')} waiting to sync`,
   waitingDetail: 'Saved on this device, and sent when the server can be reached.',
   failed: 'The last sync didn’t finish',
@@ -94,7 +99,7 @@ export const syncText = {
 export const address = {
   title: 'Email address',
   unconfirmed: 'Not confirmed',
-  missing: 'No address',
+  missing: 'None yet',
   missingBody:
     'The owner of your unconfirmed address has taken it for an account of their own. They can’t see your logs. Add a new address now, or you won’t be able to sign in again.',
   unconfirmedBody: (email: string): string =>
@@ -136,7 +141,7 @@ export const leaving = {
   question: 'Sign out?',
   body: 'Your logs stay in your account, and are removed from this device.',
   unsynced: (count: number): string =>
-    `${plural(count, 'change')} on this device ${count === 1 ? 'has' : 'have'} not synced yet, and will be lost for good. Stay signed in and connect to keep everything.`,
+    `${plural(count, 'change')} on this device ${count === 1 ? 'has' : 'have'} not reached your account, and will be lost for good. To keep everything, save any draft and let the app sync first.`,
   noWayBack: 'Your account has no address, so you won’t be able to sign in to it again.',
   anyway: 'Sign out anyway',
   stay: 'Stay signed in',

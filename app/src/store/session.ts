@@ -27,6 +27,8 @@ export interface Session {
 interface StoredSession {
   account: Identity | null;
   ending?: Ending;
+  /** The account whose sign-in expired, and whose data waits here for her return. */
+  kept?: string;
   /** An account whose data is being removed, in case the app dies half-way. */
   removing?: string;
 }
@@ -96,11 +98,16 @@ export async function beginSession(account: Identity): Promise<void> {
 
 export async function endSession(accountId: string, ending: Ending): Promise<void> {
   const removing = ending === 'expired' ? undefined : accountId;
-  const ended = { account: null, ending, removing };
+  const ended = { account: null, ending, removing, kept: removing ? undefined : accountId };
   await store(ended).catch(() => storage.removeItem(KEY)); // A full device still signs out.
   show(ended);
   credentials.announce(removing ?? null);
   await (removing ? finishRemoval(removing) : cancelAllReminders());
+}
+
+/** The account whose data an expired sign-in has just left on the device. */
+export async function keptAccountId(): Promise<string | undefined> {
+  return (await readStored()).kept;
 }
 
 credentials.onAnnouncement(async removedAccountId => {

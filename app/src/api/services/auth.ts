@@ -1,3 +1,4 @@
+import { markNewAccount } from '@diary/device';
 import type { Login, MagicLink, Signup, Tokens, VerifyLink } from '@marea/core';
 import { credentials } from '@platform/credentials';
 import {
@@ -29,18 +30,20 @@ export function revokeEndedSignIn(): Promise<void> {
   return credentials.exclusively(revokeIfSignedOut);
 }
 
-function openSignIn(path: string, body: object): Promise<void> {
+function openSignIn(path: string, body: object, isNew: boolean = false): Promise<void> {
   return credentials.exclusively(async () => {
     await revokeIfSignedOut();
     const { data: tokens } = await http.post<Tokens>(path, body, asThisDevice);
     await credentials.save(tokens);
     holdAccessToken(tokens.access_token);
-    await beginSession(identityOf(tokens.access_token));
+    const account = identityOf(tokens.access_token);
+    if (isNew) markNewAccount(account.id);
+    await beginSession(account);
   });
 }
 
 export function signUp(input: Signup): Promise<void> {
-  return openSignIn('/auth/signup', input);
+  return openSignIn('/auth/signup', input, true);
 }
 
 export function signIn(input: Login): Promise<void> {

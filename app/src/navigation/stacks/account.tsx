@@ -1,5 +1,29 @@
+import { AddressScreen } from '@screens/settings/AddressScreen';
+import { DeleteAccountScreen } from '@screens/settings/DeleteAccountScreen';
+import { ExportScreen } from '@screens/settings/ExportScreen';
+import { NameScreen } from '@screens/settings/NameScreen';
+import { PasswordScreen } from '@screens/settings/PasswordScreen';
+import { PrivacyScreen } from '@screens/settings/PrivacyScreen';
+import { SettingsScreen } from '@screens/settings/SettingsScreen';
 import type { Screens } from '../routes';
 
-// Add routes with: declare module '../routes' { interface Routes { Name: { id: string } } }
+declare module '../routes' {
+  interface Routes {
+    Name: undefined;
+    Address: undefined;
+    Password: undefined;
+    Export: undefined;
+    Privacy: undefined;
+    DeleteAccount: undefined;
+  }
+}
 
-export const accountScreens: Screens = {};
+export const accountScreens: Screens = {
+  Settings: SettingsScreen,
+  Name: NameScreen,
+  Address: AddressScreen,
+  Password: PasswordScreen,
+  Export: ExportScreen,
+  Privacy: PrivacyScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

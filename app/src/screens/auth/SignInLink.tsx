@@ -1,6 +1,6 @@
 import { isTemporary } from '@api/errors';
-import { Button, ErrorState, Sheet, Skeleton, Stack, Text } from '@components/ui';
-import { link } from '@i18n/account';
+import { Button, ErrorState, Notice, Sheet, Skeleton, Stack, Text } from '@components/ui';
+import { leaving, link } from '@i18n/account';
 import { common } from '@i18n/common';
 import { type ReactElement, useState } from 'react';
 import { LinkProof } from './components/LinkProof';
@@ -45,6 +45,7 @@ function StepBody({ step, flow }: { step: LinkStep; flow: LinkFlow }): ReactElem
       return (
         <>
           <Text>{link.other(step.email)}</Text>
+          {step.unsynced > 0 && <Notice tone="danger" message={leaving.unsynced(step.unsynced)} />}
           <Stack gap="sm">
             <Button label={link.switch} onPress={() => flow.takeOther(step.tokens)} />
             <Button variant="secondary" label={link.stay} onPress={flow.close} />

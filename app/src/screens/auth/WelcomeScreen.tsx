@@ -1,20 +1,19 @@
 import { revokeEndedSignIn } from '@api/services/auth';
-import { Button, Notice, OfflineBanner, Row, Sheet, Text } from '@components/ui';
+import { Button, OfflineBanner, Row, Sheet, Text } from '@components/ui';
 import { privacy, welcome } from '@i18n/account';
 import { common, emergency } from '@i18n/common';
 import { APP_NAME } from '@marea/core';
 import { PrivacyNotes } from '@screens/settings/components/PrivacyNotes';
 import { useOnline } from '@store/connection';
 import { showEmergency } from '@store/overlays';
-import { useSession } from '@store/session';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Emblem } from './components/Emblem';
+import { EndingNotice } from './components/EndingNotice';
 import { HeroPage } from './components/HeroPage';
 import { SignInForm } from './components/SignInForm';
 
 export function WelcomeScreen(): ReactElement {
   const online = useOnline();
-  const ending = useSession(session => session.ending);
   const [readingPrivacy, setReadingPrivacy] = useState(false);
 
   useEffect(() => {
@@ -64,7 +63,7 @@ export function WelcomeScreen(): ReactElement {
   );
   return (
     <HeroPage hero={hero} below={below}>
-      {ending && <Notice message={welcome.ending[ending]} />}
+      <EndingNotice />
       <OfflineBanner message={welcome.offline} />
       <SignInForm />
     </HeroPage>

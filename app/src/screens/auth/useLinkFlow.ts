@@ -3,17 +3,19 @@ import { queryClient } from '@api/queryClient';
 import { queryKeys } from '@api/queryKeys';
 import { fetchAccount, fetchAccountOf } from '@api/services/account';
 import { decline, openLink, switchTo } from '@api/services/auth';
+import { syncNow } from '@diary/device';
 import { link } from '@i18n/account';
 import type { Tokens, VerifyLink } from '@marea/core';
 import { watchSignInLinks } from '@platform/signInLink';
 import { showToast } from '@store/overlays';
 import { signedInId, useSession } from '@store/session';
+import { countUnsynced } from '@store/unsynced';
 import { useEffect, useState } from 'react';
 
 export type LinkStep =
   | { name: 'opening' }
   | { name: 'proof' | 'anew'; token: string }
-  | { name: 'other'; tokens: Tokens; email: string | null }
+  | { name: 'other'; tokens: Tokens; email: string | null; unsynced: number }
   | { name: 'failed'; error: unknown; retry: () => void };
 
 export interface LinkFlow {
@@ -55,7 +57,10 @@ function createActions(goTo: (step: LinkStep | null) => void): Omit<LinkFlow, 's
     }
     if (tokens) {
       const other = await fetchAccountOf(tokens).catch(() => null);
-      return goTo({ name: 'other', tokens, email: other?.email ?? null });
+      await syncNow();
+      const presentId = signedInId();
+      const unsynced = presentId ? await countUnsynced(presentId) : 0;
+      return goTo({ name: 'other', tokens, email: other?.email ?? null, unsynced });
     }
     goTo(null);
     void announce(wasSignedIn ? link.confirmed : link.signedIn);

@@ -1,0 +1,93 @@
+import { changePassword } from '@api/services/account';
+import { requestLink } from '@api/services/auth';
+import { Button, Card, FormTextField, Screen, Text } from '@components/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useAccount, useAccountChange } from '@hooks/queries/account';
+import { fields, password, settings } from '@i18n/account';
+import { type Account, changePasswordSchema } from '@marea/core';
+import { useNavigation } from '@react-navigation/native';
+import {
+  currentPasswordInput,
+  newPasswordInput,
+  showOnForm,
+} from '@screens/auth/components/fields';
+import { FormFailure } from '@screens/auth/components/FormFailure';
+import { showFailure, showToast } from '@store/overlays';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { WithAccount } from './components/WithAccount';
+
+function ForgottenPassword({ email }: { email: string }): ReactElement {
+  const mail = useMutation({
+    mutationFn: requestLink,
+    onSuccess: () => showToast(password.linkSent),
+    onError: showFailure,
+  });
+  return (
+    <Button
+      variant="plain"
+      label={password.forgotten}
+      busy={mail.isPending}
+      onPress={() => mail.mutate({ email })}
+    />
+  );
+}
+
+function PasswordForm({ account }: { account: Account }): ReactElement {
+  const navigation = useNavigation();
+  const change = useAccountChange(changePassword);
+  const form = useForm({
+    resolver: zodResolver(changePasswordSchema),
+    defaultValues: { password: '' },
+    shouldUnregister: true,
+  });
+  const submit = form.handleSubmit(input =>
+    change.mutate(input, {
+      onSuccess: () => {
+        showToast(password.saved);
+        navigation.goBack();
+      },
+      onError: error => showOnForm(form, error, { wrong_password: 'current_password' }),
+    }),
+  );
+  return (
+    <Card>
+      {account.needs_current_password && (
+        <FormTextField
+          {...currentPasswordInput}
+          control={form.control}
+          name="current_password"
+          label={fields.currentPassword}
+        />
+      )}
+      <FormTextField
+        {...newPasswordInput}
+        control={form.control}
+        name="password"
+        label={fields.newPassword}
+        hint={fields.passwordHint}
+      />
+      <Text variant="small" color="quiet">
+        {password.effect}
+      </Text>
+      <FormFailure errors={form.formState.errors} />
+      <Button label={password.save} busy={change.isPending} onPress={() => submit()} />
+      {account.needs_current_password && account.email && (
+        <ForgottenPassword email={account.email} />
+      )}
+    </Card>
+  );
+}
+
+export function PasswordScreen(): ReactElement {
+  const isFirst = useAccount().data?.has_password === false;
+  return (
+    <Screen
+      title={isFirst ? password.set : password.change}
+      offlineMessage={settings.needsConnection}
+    >
+      <WithAccount>{account => <PasswordForm account={account} />}</WithAccount>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { Button, ListRow, RowGroup, Screen, Section } from '@components/ui';
+import { deletion, exportText, leaving, privacy, settings } from '@i18n/account';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AccountRows } from './components/AccountRows';
+import { AppearanceSettings } from './components/AppearanceSettings';
+import { SyncRow } from './components/SyncRow';
+import { MissingAddressNotice } from './MissingAddressNotice';
+import { useSignOut } from './useSignOut';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  return (
+    <Screen title={settings.title}>
+      <MissingAddressNotice />
+      <Section title={settings.you}>
+        <AccountRows />
+      </Section>
+      <Section title={settings.mood}>
+        <RowGroup>
+          <ListRow
+            icon="tag"
+            title={settings.tags}
+            detail={settings.tagsDetail}
+            onPress={() => navigation.navigate('Tags')}
+          />
+        </RowGroup>
+      </Section>
+      <AppearanceSettings />
+      <Section title={settings.data}>
+        <RowGroup>
+          <SyncRow />
+          <ListRow
+            icon="export"
+            title={exportText.title}
+            detail={settings.exportDetail}
+            onPress={() => navigation.navigate('Export')}
+          />
+          <ListRow
+            icon="privacy"
+            title={privacy.title}
+            detail={settings.privacyDetail}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="remove"
+            tone="danger"
+            title={deletion.title}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </Section>
+      <Button
+        variant="secondary"
+        icon="signOut"
+        label={leaving.signOut}
+        busy={signOut.isPending}
+        onPress={() => signOut.mutate()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { accountPrefix, DRAFTS, META, type Meta } from '@diary/documents';
+import type { Entry } from '@diary/entries';
+import { storage } from '@platform/storage';
+
+/**
+ * How much of hers exists only on this device: pending records, periods that the server refused,
+ * and drafts. It reads the disk, so it counts other tabs' edits and needs no open diary.
+ */
+export async function countUnsynced(accountId: string): Promise<number> {
+  async function read<Value>(document: string): Promise<Value | null> {
+    return JSON.parse((await storage.getItem(accountPrefix(accountId) + document)) ?? 'null');
+  }
+  const pending = Object.values((await read<Meta>(META))?.documents ?? {});
+  const periods = (await read<[string, Entry][]>('periods')) ?? [];
+  const drafts = (await read<unknown[]>(DRAFTS)) ?? [];
+  const refused = periods.filter(([, entry]) => entry.rejected);
+  return pending.reduce((sum, count) => sum + count, refused.length + drafts.length);
+}
