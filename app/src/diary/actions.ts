@@ -6,6 +6,7 @@ import {
   dayChangesSchema,
   DEFAULT_PROFILE,
   periodDatesSchema,
+  periodValue,
   profileChangesSchema,
   tagChangesSchema,
   tagKey,
@@ -13,6 +14,7 @@ import {
   type CalendarDate,
   type DayFields,
   type PeriodDates,
+  type PeriodValue,
   type ProfileFields,
   type TagFields,
 } from '@marea/core';
@@ -28,7 +30,7 @@ import {
 } from './entries';
 import { diaryError, refuseIf, validated } from './errors';
 import { PeriodEditor, usualPeriodLength } from './periodEdits';
-import { firstId, periodValue, type PeriodValue } from './periodEntries';
+import { firstId } from './periodEntries';
 import type { DiaryPorts, WireRecord } from './ports';
 import type { DiaryStore, Transaction } from './store';
 

@@ -91,7 +91,7 @@ export async function requeueAll({ meta, open }: Transaction, series: string): P
       for (const [field, held] of Object.entries(entry.synced)) {
         pending[field] ??= { ...held, series };
       }
-      entries.set(key, withPending({ ...entry, synced: {} }, pending));
+      entries.set(key, withPending({ ...entry, synced: {}, aliases: undefined }, pending));
     }
   }
 }

@@ -4,9 +4,11 @@ import {
   DEFAULT_PROFILE,
   editTimeAfter,
   givenEnd,
+  periodValue,
   sameValue,
   type CalendarDate,
   type Period,
+  type PeriodValue,
 } from '@marea/core';
 import { PROFILE_KEY } from './documents';
 import {
@@ -18,7 +20,7 @@ import {
   type Entries,
 } from './entries';
 import { refuseIf } from './errors';
-import { firstId, heldDates, livePeriods, periodValue, type PeriodValue } from './periodEntries';
+import { firstId, heldDates, livePeriods } from './periodEntries';
 import type { Transaction } from './store';
 
 export interface PeriodChange {

@@ -1,28 +1,16 @@
 import {
   byStart,
   sameValue,
-  type CalendarDate,
+  periodValue,
   type Period,
-  type PeriodDates,
+  type PeriodValue,
   type PeriodReply,
   type Stamped,
 } from '@marea/core';
 import type { Document } from './documents';
 import { newEntry, withPending, type Entries, type Entry } from './entries';
 
-/** A period's dates make sense only together, so they sync as one field, `dates`. */
-export interface PeriodValue {
-  start_date: CalendarDate;
-  end_date: CalendarDate | null;
-  end_assumed: boolean;
-  deleted: boolean;
-}
-
-export function periodValue(period: PeriodDates, deleted: boolean = false): PeriodValue {
-  const { start_date, end_date, end_assumed = false } = period;
-  return { start_date, end_date, end_assumed: end_assumed && end_date !== null, deleted };
-}
-
+/** A period's entry has one field, `dates`. */
 export function heldDates(entry: Entry | undefined): Stamped<PeriodValue> | undefined {
   return (entry?.pending?.dates ?? entry?.synced.dates) as Stamped<PeriodValue> | undefined;
 }

@@ -1,7 +1,13 @@
-import { tagKey, type DiaryStream, type PeriodReply, type Stamped } from '@marea/core';
+import {
+  tagKey,
+  type DiaryStream,
+  type PeriodReply,
+  type PeriodValue,
+  type Stamped,
+} from '@marea/core';
 import { monthDocument, PROFILE_KEY } from './documents';
 import { newEntry, type Entries } from './entries';
-import { receivePeriod, type PeriodValue } from './periodEntries';
+import { receivePeriod } from './periodEntries';
 import type { WireRecord } from './ports';
 
 /** How the records of one route are kept on the device. */

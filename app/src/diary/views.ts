@@ -7,13 +7,14 @@ import {
   UNCHANGED_TAG,
   type DayLog,
   type Period,
+  type PeriodValue,
   type ProfileFields,
   type Refusal,
   type TagRecord,
 } from '@marea/core';
 import { PROFILE_KEY, type Document } from './documents';
 import { fieldsOf, type Entry } from './entries';
-import { asPeriod, livePeriods, type PeriodValue } from './periodEntries';
+import { asPeriod, livePeriods } from './periodEntries';
 import type { StoreState } from './store';
 
 export interface RejectedPeriod {

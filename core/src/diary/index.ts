@@ -1,4 +1,6 @@
 export * from './lastWrite';
+export * from './mergePeriods';
+export * from './periodValue';
 export * from './records';
 export * from './schemas';
 export * from './wire';

@@ -1,0 +1,191 @@
+import { latestToday, type CalendarDate, type Refusal } from '../common';
+import { checkPeriod, closeOpenPeriods } from '../cycle/periods';
+import {
+  countedTime,
+  isReceived,
+  sameValue,
+  withReceipt,
+  type Claim,
+  type Receipt,
+  type Stamped,
+} from './lastWrite';
+import { laterPeriod, periodValue, type PeriodValue } from './periodValue';
+import type { RejectedItem } from './wire';
+
+/** A period as the server keeps it. */
+export interface PeriodRecord extends Stamped<PeriodValue> {
+  id: string;
+  aliases: string[];
+  /** For every edit taken: an old end that she gave would otherwise beat an assumed one again. */
+  receipts: Receipt[];
+}
+
+export interface PeriodWrite extends Claim {
+  index: number;
+  id: string;
+  value: PeriodValue;
+}
+
+const FIELD = 'dates';
+
+/** Each refusal can undo a change that another item relied on. Real batches need two or three. */
+const MAX_ROUNDS = 20;
+
+/** One try at applying a batch, before any check for overlaps. */
+class Attempt {
+  /** In the order in which the server first had them. */
+  readonly records: Map<string, PeriodRecord>;
+  /** The writes that changed each record's dates. */
+  readonly authors = new Map<string, PeriodWrite[]>();
+  private readonly firstIds = new Map<string, string>();
+  private readonly now: number;
+
+  constructor(stored: readonly PeriodRecord[], writes: readonly PeriodWrite[], now: number) {
+    this.now = now;
+    this.records = new Map(stored.map(record => [record.id, record]));
+    for (const { id, aliases } of stored) for (const alias of aliases) this.firstIds.set(alias, id);
+
+    // Known periods move first, so a new one can take a start date that the batch frees.
+    const fresh = writes.filter(write => !this.find(write.id));
+    for (const write of [...writes].sort((a, b) => a.at - b.at)) {
+      const record = this.find(write.id);
+      if (record) this.apply(record, write, false);
+    }
+    const starts = this.idsByStart();
+    for (const write of fresh) this.add(write, starts);
+    this.joinTwins();
+  }
+
+  private find(id: string): PeriodRecord | undefined {
+    return this.records.get(this.firstIds.get(id) ?? id);
+  }
+
+  private credit(id: string, writes: PeriodWrite[]): void {
+    this.authors.set(id, [...(this.authors.get(id) ?? []), ...writes]);
+  }
+
+  private apply(record: PeriodRecord, write: PeriodWrite, enteredApart: boolean): void {
+    if (isReceived(record.receipts, FIELD, write)) return;
+    const counted = { value: write.value, at: countedTime(write.at, this.now, record) };
+    const { value, at } = laterPeriod(record, counted, enteredApart);
+    const receipts = withReceipt(record.receipts, FIELD, write);
+    this.records.set(record.id, { ...record, value, at, receipts });
+    if (!sameValue(value, record.value)) this.credit(record.id, [write]);
+  }
+
+  /** For each start date, the live period if there is one, else the last one deleted. */
+  private idsByStart(): Map<CalendarDate, string> {
+    const ranked = [...this.records.values()]
+      .filter(({ id }) => !this.firstIds.has(id))
+      .sort((a, b) => Number(b.value.deleted) - Number(a.value.deleted) || a.at - b.at);
+    return new Map(ranked.map(({ id, value }) => [value.start_date, id]));
+  }
+
+  private add(write: PeriodWrite, starts: Map<CalendarDate, string>): void {
+    const { id, value } = write;
+    const known = this.find(id);
+    if (known) return this.apply(known, write, false);
+    // Deleting an entry that never arrived must not delete one made on another device.
+    const twin = value.deleted ? undefined : this.find(starts.get(value.start_date) ?? id);
+    if (twin?.value.start_date === value.start_date) {
+      this.firstIds.set(id, twin.id);
+      return this.apply({ ...twin, aliases: [...twin.aliases, id] }, write, true);
+    }
+    const at = countedTime(write.at, this.now, undefined);
+    this.records.set(id, { id, value, at, aliases: [], receipts: withReceipt([], FIELD, write) });
+    this.credit(id, [write]);
+    if (!value.deleted) starts.set(value.start_date, id);
+  }
+
+  /** A period moved onto another's start date becomes that period. */
+  private joinTwins(): void {
+    const firsts = new Map<CalendarDate, PeriodRecord>();
+    for (const record of this.records.values()) {
+      if (record.value.deleted) continue;
+      const first = firsts.get(record.value.start_date);
+      const kept = first ? this.join(first, record) : record;
+      firsts.set(record.value.start_date, kept);
+    }
+  }
+
+  private join(first: PeriodRecord, second: PeriodRecord): PeriodRecord {
+    const { value, at } = laterPeriod(first, second, true);
+    const aliases = [...first.aliases, second.id, ...second.aliases];
+    const receipts = [...first.receipts, ...second.receipts];
+    const joined = { ...first, value, at, aliases, receipts };
+    const gone = { ...second.value, deleted: true };
+    this.records.set(first.id, joined);
+    this.records.set(second.id, { ...second, value: gone, aliases: [], receipts: [] });
+    if (!sameValue(value, first.value)) this.credit(first.id, this.authors.get(second.id) ?? []);
+    return joined;
+  }
+
+  /** What was there before stands; among new dates, the earlier item does. */
+  overlaps(today: CalendarDate): Map<PeriodWrite, Refusal> {
+    const lastAuthor = (id: string): PeriodWrite | undefined => this.authors.get(id)?.slice(-1)[0];
+    const live = [...this.records.values()].filter(record => !record.value.deleted);
+    const standing = live.filter(({ id }) => !lastAuthor(id)).map(record => record.value);
+    const changed = live
+      .flatMap(({ id, value }) => {
+        const author = lastAuthor(id);
+        return author ? [{ value, author }] : [];
+      })
+      .sort((a, b) => a.author.index - b.author.index);
+    const refusals = new Map<PeriodWrite, Refusal>();
+    for (const { value, author } of changed) {
+      const refusal = checkPeriod(value, standing, today);
+      if (refusal) refusals.set(author, refusal);
+      else standing.push(value);
+    }
+    return refusals;
+  }
+}
+
+/**
+ * Applies a batch and judges the outcome, not each step, so deleting one period and extending
+ * another over it works in either order. A record that did not change is the same object.
+ * `stored` is in the order in which the server first had them.
+ */
+export function mergePeriods(
+  stored: readonly PeriodRecord[],
+  writes: readonly PeriodWrite[],
+  now: number,
+): { records: PeriodRecord[]; rejected: RejectedItem[] } {
+  const today = latestToday(now);
+  const refusals = new Map<PeriodWrite, Refusal>();
+  for (const write of writes) {
+    const refusal = write.value.deleted ? null : checkPeriod(write.value, [], today);
+    if (refusal) refusals.set(write, refusal);
+  }
+  for (let round = 1; ; round++) {
+    const remaining = writes.filter(write => !refusals.has(write));
+    const attempt = new Attempt(stored, remaining, now);
+    const overlaps = attempt.overlaps(today);
+    const [anyOverlap] = overlaps.values();
+    if (!anyOverlap) {
+      const rejected = [...refusals].map(([{ index }, refusal]) => ({ index, ...refusal }));
+      return { records: [...attempt.records.values()], rejected };
+    }
+    if (round === MAX_ROUNDS) for (const write of remaining) refusals.set(write, anyOverlap);
+    for (const [write, refusal] of overlaps) refusals.set(write, refusal);
+  }
+}
+
+/** Gives assumed ends to the periods that have run their usual length, keeping their edit times. */
+export function closePeriodRecords(
+  records: readonly PeriodRecord[],
+  periodLength: number,
+  today: CalendarDate,
+): PeriodRecord[] {
+  const live = records.filter(({ value }) => !value.deleted);
+  const closed = closeOpenPeriods(
+    live.map(({ id, value }) => ({ id, ...value })),
+    periodLength,
+    today,
+  );
+  const values = new Map(closed.map(period => [period.id, periodValue(period)]));
+  return records.map(record => {
+    const value = values.get(record.id);
+    return value && value.end_date !== record.value.end_date ? { ...record, value } : record;
+  });
+}
