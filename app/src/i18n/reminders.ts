@@ -1,0 +1,49 @@
+export const reminders = {
+  title: 'Reminders',
+
+  period: {
+    title: 'Period expected in 2 days',
+    body: (date: string): string => `The estimate is ${date}. It may come earlier or later.`,
+  },
+  mood: { title: 'A moment for you', body: 'How was your day?' },
+  /** In place of health details where a locked screen cannot be told to hide them. */
+  discreet: { title: 'You have a reminder', body: 'Open the app to see what is coming up.' },
+
+  settings: {
+    allow: 'Send me reminders',
+    allowOn: 'Switching off stops them on all your devices',
+    allowOff: 'Before your period, or to log your mood',
+    allowBlocked: 'Off on this device',
+    period: 'Period expected in 2 days',
+    periodNext: (date: string, time: string): string => `Next on ${date} at ${time}`,
+    periodOff: 'The morning two days before the estimate',
+    periodWaiting: 'Set once you log your next period',
+    periodPaused: 'Not sent while estimates are paused',
+    mood: 'Daily mood reminder',
+    moodDetail: 'Skipped once you have logged your mood',
+    moodTime: 'Remind me at',
+    moodTimeKept: (time: string): string => `It stays at ${time} until you enter a whole time.`,
+    failed: 'Your reminders could not be set on this device.',
+    retry: 'Try again',
+    openSettings: 'Open settings',
+    unavailable: 'This browser cannot show notifications. Use the phone app for reminders.',
+    howToAllow: {
+      android:
+        'Notifications are blocked, so reminders are off on this phone. In its settings, allow ' +
+        'notifications for this app, including Reminders. Then come back and switch them on.',
+      ios:
+        'Notifications are blocked, so reminders are off on this phone. In its settings, choose ' +
+        'Notifications and turn on Allow Notifications. Then come back and switch them on.',
+      browser:
+        'Notifications are blocked, so reminders are off in this browser. Choose the icon beside ' +
+        'the address bar and allow notifications for this site. Then switch reminders on.',
+    },
+    note: {
+      android: 'The period reminder stays off your lock screen. Android may deliver a little late.',
+      ios:
+        'To keep the period reminder off your lock screen, set Show Previews to When Unlocked ' +
+        'in your notification settings.',
+      browser: 'In a browser, reminders come only while the app is open in a tab.',
+    },
+  },
+};

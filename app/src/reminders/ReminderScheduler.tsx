@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDay, usePeriods, useProfile } from '@hooks/diary';
+import { useToday } from '@hooks/useToday';
+import { signedInId } from '@store/session';
+import { checkDevice, setFailed, useDeviceState } from './deviceState';
+import { planReminders } from './plan';
+import { reconcile } from './reconcile';
+import { useChoices } from './useChoices';
+
+/** Keeps the device's reminders in step with her diary. Mount it once, inside the diary. */
+export function ReminderScheduler(): null {
+  const today = useToday();
+  const profile = useProfile();
+  const periods = usePeriods();
+  const [choices] = useChoices();
+  const { day, loaded, error } = useDay(today);
+  const permission = useDeviceState(state => state.permission);
+  const checks = useDeviceState(state => state.checks);
+  const moodLoggedToday = day?.mood != null;
+  const ready = permission !== null && (loaded || error !== null);
+
+  useEffect(() => {
+    void checkDevice();
+    const resumed = AppState.addEventListener('change', state => {
+      if (state === 'active') void checkDevice();
+    });
+    return () => resumed.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!ready) return;
+    const wanted =
+      permission === 'granted'
+        ? planReminders({ now: new Date(), choices, profile, periods, moodLoggedToday })
+        : [];
+    let superseded = false;
+    // Sign-out cancels everything before React has taken this component down.
+    const account = signedInId();
+    reconcile(wanted, () => !superseded && signedInId() === account).then(
+      () => setFailed(false),
+      () => setFailed(true),
+    );
+    return () => {
+      superseded = true;
+    };
+  }, [ready, permission, checks, today, choices, profile, periods, moodLoggedToday]);
+
+  return null;
+}

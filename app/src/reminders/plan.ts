@@ -1,0 +1,88 @@
+import {
+  addDays,
+  type CalendarDate,
+  datesBetween,
+  estimateCycle,
+  formatDate,
+  localDate,
+  localNoon,
+  type Period,
+  periodReminderDate,
+  type ProfileFields,
+} from '@marea/core';
+import { reminders } from '@i18n/reminders';
+import type { Reminder } from '@platform/notifications.types';
+
+/** iOS keeps this many for an app, and silently drops the rest. */
+export const MOST_SCHEDULED = 64;
+export const MOOD_DAYS_AHEAD = 60;
+export const PERIOD_TIME = '09:00';
+
+export type ReminderKind = 'period' | 'mood';
+
+/** Her choices on this device: a switch for each kind, and `HH:mm` for the mood reminder. */
+export type ReminderChoices = Record<ReminderKind, boolean> & { moodTime: string };
+
+export const DEFAULT_CHOICES: ReminderChoices = { period: true, mood: false, moodTime: '20:00' };
+
+export interface PlanInput {
+  now: Date;
+  choices: ReminderChoices;
+  profile: Pick<
+    ProfileFields,
+    'cycle_length' | 'period_length' | 'estimates_paused' | 'reminders_enabled'
+  >;
+  periods: Pick<Period, 'start_date' | 'end_date'>[];
+  moodLoggedToday: boolean;
+}
+
+type Planned = Omit<Reminder, 'id'>;
+
+/** When her wall clock shows `time` on `date`. A time that a clock change skips moves forward. */
+function instantOf(date: CalendarDate, time: string): number {
+  return localNoon(date).setHours(Number(time.slice(0, 2)), Number(time.slice(3)));
+}
+
+function planPeriod({ now, profile, periods }: PlanInput): Planned[] {
+  const cycle = { periods, profile, today: localDate(now) };
+  const date = periodReminderDate(cycle);
+  const estimate = estimateCycle(cycle);
+  if (!date || !estimate) return [];
+  const body = reminders.period.body(formatDate(estimate.nextPeriod, 'EEEE d MMMM'));
+  return [
+    { at: instantOf(date, PERIOD_TIME), title: reminders.period.title, body, sensitive: true },
+  ];
+}
+
+/**
+ * One for each day rather than a repeating one, which could not skip today on iOS and would drift
+ * by an hour at a clock change on Android.
+ */
+function planMood({ now, choices, moodLoggedToday }: PlanInput): Planned[] {
+  const today = localDate(now);
+  return datesBetween(today, addDays(today, MOOD_DAYS_AHEAD))
+    .filter(date => !(moodLoggedToday && date === today))
+    .map(date => ({ at: instantOf(date, choices.moodTime), ...reminders.mood, sensitive: false }));
+}
+
+const PLANNERS: Record<ReminderKind, (input: PlanInput) => Planned[]> = {
+  period: planPeriod,
+  mood: planMood,
+};
+
+/** What one kind would send from now on, whether or not it is switched on. */
+export function planKind(kind: ReminderKind, input: PlanInput): Reminder[] {
+  return PLANNERS[kind](input)
+    .filter(({ at }) => at > input.now.getTime())
+    .map(planned => ({ id: `${kind}:${planned.at}`, ...planned }));
+}
+
+/** Every reminder that this device should hold, soonest first. */
+export function planReminders(input: PlanInput): Reminder[] {
+  if (!input.profile.reminders_enabled) return [];
+  return (Object.keys(PLANNERS) as ReminderKind[])
+    .filter(kind => input.choices[kind])
+    .flatMap(kind => planKind(kind, input))
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MOST_SCHEDULED);
+}
