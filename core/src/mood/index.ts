@@ -1,1 +1,6 @@
+export { PATTERN_NEEDS } from './comparisons';
+export { ANALYSED_DAYS, type MoodLog } from './days';
 export * from './lowRun';
+export * from './patterns';
+export * from './throughCycle';
+export * from './trend';

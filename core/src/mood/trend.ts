@@ -1,0 +1,69 @@
+import { mean } from 'simple-statistics';
+import { addDays, type CalendarDate, datesBetween, dayNumber } from '../common';
+import { type Mood, MOODS } from '../diary/records';
+import { type MoodDay, moodDays, type MoodLog } from './days';
+
+export const TREND_DAYS = 30;
+export const AVERAGE_DAYS = 7;
+
+/** With fewer moods than this in its seven days, the average would only repeat them. */
+const LEAST_FOR_AVERAGE = 3;
+
+/** Each of two windows needs this many moods before their averages are compared. */
+export const LEAST_FOR_CHANGE = 7;
+
+export interface TrendDay {
+  date: CalendarDate;
+  mood: Mood | null;
+  /** Of the moods in the seven days that end on this one. */
+  average: number | null;
+}
+
+export interface MoodTrend {
+  first: CalendarDate;
+  last: CalendarDate;
+  /** Always 30, oldest first. */
+  days: TrendDay[];
+  daysLogged: number;
+  average: number | null;
+  /** Of the 30 days before; null unless both windows have enough days. */
+  previousAverage: number | null;
+  spread: Record<Mood, number>;
+}
+
+/** The earliest date that `moodTrend` reads for a window ending on `last`. */
+export function trendReadsFrom(last: CalendarDate): CalendarDate {
+  return addDays(last, 1 - 2 * TREND_DAYS);
+}
+
+function averageOf(days: readonly MoodDay[], least: number): number | null {
+  return days.length >= least ? mean(days.map(({ mood }) => mood)) : null;
+}
+
+/** The 30 days ending on `last`. A day with no mood is a gap and counts towards nothing. */
+export function moodTrend(logs: readonly MoodLog[], last: CalendarDate): MoodTrend {
+  const first = addDays(last, 1 - TREND_DAYS);
+  const read = moodDays(logs, trendReadsFrom(last), last);
+  const ending = (end: number, length: number): MoodDay[] =>
+    read.filter(({ day }) => day <= end && day > end - length);
+
+  const days = datesBetween(first, last).map(date => {
+    const day = dayNumber(date);
+    const mood = MOODS.find(step => step === ending(day, 1)[0]?.mood) ?? null;
+    return { date, mood, average: averageOf(ending(day, AVERAGE_DAYS), LEAST_FOR_AVERAGE) };
+  });
+  const logged = ending(dayNumber(last), TREND_DAYS);
+  const before = ending(dayNumber(first) - 1, TREND_DAYS);
+  const spread = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
+  for (const { mood } of days) if (mood) spread[mood] += 1;
+
+  return {
+    first,
+    last,
+    days,
+    daysLogged: logged.length,
+    average: averageOf(logged, 1),
+    previousAverage: logged.length >= LEAST_FOR_CHANGE ? averageOf(before, LEAST_FOR_CHANGE) : null,
+    spread,
+  };
+}
