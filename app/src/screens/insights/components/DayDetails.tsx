@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { addDays, type CalendarDate } from '@marea/core';
+import { Button, IconButton, MoodFace, Row, Stack, Tappable, Text } from '@components/ui';
+import { capitalise, dayName, moodNames } from '@i18n/common';
+import { dayText } from '@i18n/insights';
+import { radius, space, themedStyles } from '@theme/index';
+import type { ChartDay } from '../useMoodInsights';
+
+function moodOf({ mood }: ChartDay): string {
+  return mood === null ? dayText.noMood : dayText.mood(moodNames[mood], mood);
+}
+
+function factsOf({ inPeriod, average }: ChartDay): string {
+  return [inPeriod && dayText.period, average !== null && dayText.average(average)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function tagsOf({ tags }: ChartDay): string {
+  return tags.map(tag => capitalise(tag.name)).join(' · ');
+}
+
+interface DayPanelProps {
+  day: ChartDay;
+  first: CalendarDate;
+  last: CalendarDate;
+  today: CalendarDate;
+  onChoose: (date: CalendarDate) => void;
+}
+
+/** The chosen day. Its arrows reach any day exactly, which a thumb on a thin column cannot. */
+export function DayPanel({ day, first, last, today, onChoose }: DayPanelProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { date, mood, note, hasLog } = day;
+  const [facts, tags] = [factsOf(day), tagsOf(day)];
+  const invitation = date === today ? dayText.logToday : dayText.log;
+  return (
+    <Stack gap="sm" role="group" aria-label={dayText.chosen} style={styles.panel}>
+      <Row gap={0} style={styles.header}>
+        <Row fill accessible aria-live="polite">
+          {mood !== null && <MoodFace mood={mood} size={36} />}
+          <Stack fill gap={0}>
+            <Text variant="strong">{dayName(date, today)}</Text>
+            <Text variant="small" color="quiet">
+              {moodOf(day)}
+            </Text>
+          </Stack>
+        </Row>
+        <IconButton
+          icon="previous"
+          color="brand"
+          label={dayText.previous}
+          disabled={date === first}
+          onPress={() => onChoose(addDays(date, -1))}
+        />
+        <IconButton
+          icon="next"
+          color="brand"
+          label={dayText.next}
+          disabled={date === last}
+          onPress={() => onChoose(addDays(date, 1))}
+        />
+      </Row>
+      {!!tags && <Text variant="label">{tags}</Text>}
+      {!!note && <Text numberOfLines={4}>{note}</Text>}
+      {!!facts && (
+        <Text variant="small" color="quiet">
+          {facts}
+        </Text>
+      )}
+      <Button
+        variant={hasLog || date !== today ? 'secondary' : 'primary'}
+        label={hasLog ? dayText.open : invitation}
+        onPress={() => navigation.navigate('DayLog', { date })}
+      />
+    </Stack>
+  );
+}
+
+/** All that the chart draws, as text, newest first. */
+export function DayList(props: { days: readonly ChartDay[]; today: CalendarDate }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View>
+      {[...props.days].reverse().map(day => {
+        const details = [tagsOf(day), factsOf(day)].filter(Boolean).join(' · ');
+        return (
+          <Tappable
+            key={day.date}
+            onPress={() => navigation.navigate('DayLog', { date: day.date })}
+            style={styles.row}
+          >
+            <Row spread wrap>
+              <Text variant="label">{dayName(day.date, props.today)}</Text>
+              <Row gap="xs">
+                <Text variant="small" color={day.mood === null ? 'quiet' : 'text'}>
+                  {moodOf(day)}
+                </Text>
+                {day.mood !== null && <MoodFace mood={day.mood} size={18} />}
+              </Row>
+            </Row>
+            {!!details && (
+              <Text variant="caption" color="quiet">
+                {details}
+              </Text>
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panel: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
+  header: { marginRight: -space.sm },
+  row: {
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row, Text } from '@components/ui';
+import { radius, themedStyles } from '@theme/index';
+
+interface BarProps {
+  /** From 0 to 1. */
+  share: number;
+  color: string;
+}
+
+export function Bar({ share, color }: BarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: color }]} />
+    </View>
+  );
+}
+
+interface MeterProps extends BarProps {
+  icon?: ReactNode;
+  label: string;
+  value: string;
+}
+
+/** A label, a bar and its figure on one line, read out as one. */
+export function Meter({ icon, label, value, ...bar }: MeterProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row accessible role="img" aria-label={`${label}: ${value}`}>
+      <Row gap="xs" style={styles.name}>
+        {icon}
+        <Text variant="small" style={styles.label}>
+          {label}
+        </Text>
+      </Row>
+      <View style={styles.fill}>
+        <Bar {...bar} />
+      </View>
+      <Text variant="label" style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  track: { height: 8, borderRadius: radius.round, backgroundColor: colors.border },
+  bar: { height: '100%', borderRadius: radius.round },
+  name: { width: '32%' },
+  label: { flex: 1 },
+  fill: { flex: 1 },
+  value: { width: '20%', textAlign: 'right' },
+}));

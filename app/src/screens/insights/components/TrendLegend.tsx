@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Row, Text } from '@components/ui';
+import { trendText } from '@i18n/insights';
+import { radius, themedStyles } from '@theme/index';
+import type { ChartDay } from '../useMoodInsights';
+
+/** Names only the marks that the chart has. */
+export function TrendLegend({ days }: { days: readonly ChartDay[] }): ReactElement | null {
+  const styles = useStyles();
+  const drawn = {
+    mood: days.some(day => day.mood !== null),
+    average: days.some((day, i) => day.average !== null && days[i + 1]?.average != null),
+    period: days.some(day => day.inPeriod),
+  };
+  const marks = (['mood', 'average', 'period'] as const).filter(mark => drawn[mark]);
+  if (marks.length === 0) return null;
+  return (
+    <Row aria-hidden wrap gap="md" style={styles.legend}>
+      {marks.map(mark => (
+        <Row key={mark} gap="xs">
+          <View style={styles[mark]} />
+          <Text variant="caption" color="quiet">
+            {trendText[mark]}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  legend: { justifyContent: 'center' },
+  mood: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.mood[3] },
+  average: { width: 16, height: 3, borderRadius: radius.round, backgroundColor: colors.brand },
+  period: {
+    width: 12,
+    height: 12,
+    borderRadius: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.period,
+    backgroundColor: colors.periodWash,
+  },
+}));

@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
+import { MOODS, type Tag } from '@marea/core';
+import { useColors } from '@theme/index';
+import type { ChartDay } from '../useMoodInsights';
+
+/** The height of one mood's lane. Its rule and its dots run along the middle. */
+export const LANE = 36;
+export const PLOT_HEIGHT = LANE * MOODS.length;
+
+/** The library leaves this much room above its plot. */
+export const HEADROOM = 10;
+
+/** Hexadecimal opacity. */
+const FAINT = '40';
+const SOFT = '80';
+
+interface TrendLinesProps {
+  days: readonly ChartDay[];
+  width: number;
+  lit: Tag | undefined;
+}
+
+function point(mood: number | null): lineDataItem {
+  return { value: mood === null ? undefined : mood - 0.5 };
+}
+
+/** The moods and their average. Draw it only with a mood: with none, the library draws a line at 0. */
+export const TrendLines = memo(function TrendLines(props: TrendLinesProps): ReactElement {
+  const { days, width, lit } = props;
+  const colors = useColors();
+  const column = width / days.length;
+  const radius = Math.min(column * 0.44, 5.5);
+
+  const moods = days.map(({ mood, tags }) => {
+    if (mood === null) return point(null);
+    const isLit = tags.some(tag => tag.key === lit?.key);
+    const dimmed = lit !== undefined && !isLit;
+    return {
+      ...point(mood),
+      dataPointColor: colors.mood[mood] + (dimmed ? FAINT : ''),
+      dataPointRadius: radius * (isLit ? 1.25 : dimmed ? 0.8 : 1),
+    };
+  });
+  const hasAverage = days.some(({ average }) => average !== null);
+
+  return (
+    <LineChart
+      data={moods}
+      data2={hasAverage ? days.map(({ average }) => point(average)) : undefined}
+      interpolateMissingValues={false}
+      width={width}
+      height={PLOT_HEIGHT}
+      maxValue={MOODS.length}
+      noOfSections={MOODS.length}
+      spacing={column}
+      initialSpacing={column / 2}
+      endSpacing={column}
+      color1={colors.outline + (lit ? FAINT : SOFT)}
+      thickness1={1.25}
+      color2={colors.brand + (lit ? FAINT : '')}
+      thickness2={2.5}
+      strokeLinecap2="round"
+      hideDataPoints2
+      zIndex1={1}
+      zIndex2={0}
+      hideAxesAndRules
+      hideYAxisText
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      yAxisExtraHeight={0}
+      disableScroll
+    />
+  );
+});
