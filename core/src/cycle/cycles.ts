@@ -1,3 +1,4 @@
+import { mean } from 'simple-statistics';
 import { addDays, dayNumber, daysBetween, type CalendarDate } from '../common';
 import type { PeriodDates } from '../diary/records';
 
@@ -34,6 +35,19 @@ export function listCycles(periods: readonly PeriodDates[]): Cycle[] {
     else use = counted++ < CYCLES_IN_AVERAGE ? 'counted' : 'older';
     return { start, nextStart, length, use };
   });
+}
+
+export function isInCountedRange(cycle: Cycle): boolean {
+  return cycle.use === 'counted' || cycle.use === 'older';
+}
+
+export function countedLengths(cycles: readonly Cycle[]): number[] {
+  return cycles.filter(cycle => cycle.use === 'counted').map(cycle => cycle.length);
+}
+
+/** In whole days, with a half rounded up. */
+export function averageLength(lengths: number[]): number | null {
+  return lengths.length ? Math.round(mean(lengths)) : null;
 }
 
 /** Where a period that she forgot to log would have started in a cycle too long to count. */

@@ -1,7 +1,7 @@
-import { mean, sampleStandardDeviation } from 'simple-statistics';
+import { sampleStandardDeviation } from 'simple-statistics';
 import { addDays, daysBetween, type CalendarDate } from '../common';
 import type { PeriodDates, ProfileFields } from '../diary/records';
-import { listCycles, startDates } from './cycles';
+import { averageLength, countedLengths, listCycles, startDates } from './cycles';
 
 export const OVULATION_DAYS_BEFORE_PERIOD = 14;
 export const FERTILE_DAYS_BEFORE_OVULATION = 5;
@@ -57,10 +57,8 @@ export function estimateCycle({ periods, profile, today }: CycleInput): CycleEst
   const lastStart = startDates(periods).pop();
   if (!lastStart) return null;
 
-  const lengths = listCycles(periods)
-    .filter(cycle => cycle.use === 'counted')
-    .map(cycle => cycle.length);
-  const averageCycleLength = lengths.length ? Math.round(mean(lengths)) : profile.cycle_length;
+  const lengths = countedLengths(listCycles(periods));
+  const averageCycleLength = averageLength(lengths) ?? profile.cycle_length;
   const nextPeriod = addDays(lastStart, averageCycleLength);
   const margin = likelyMargin(lengths);
 

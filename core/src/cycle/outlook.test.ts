@@ -22,10 +22,11 @@ describe('status', () => {
     expect(on(today, [period('2026-07-09')]).status).toEqual(status);
   });
 
-  it('lets her give the end of a period that closed by itself, within the limit', () => {
+  it('offers to end a period for three days after it closed by itself, within the limit', () => {
     const periods = [period('2026-07-09')];
-    expect(on('2026-07-23', periods).awaitingEnd.id).toBe(periods[0].id);
-    expect(on('2026-07-24', periods).awaitingEnd).toBeNull();
+    expect(on('2026-07-16', periods).awaitingEnd.id).toBe(periods[0].id);
+    expect(on('2026-07-17', periods).awaitingEnd).toBeNull();
+    expect(on('2026-07-24', periods, { period_length: 15 }).awaitingEnd).toBeNull();
     expect(on('2026-07-14', [period('2026-07-09', '2026-07-12')]).awaitingEnd).toBeNull();
   });
 });

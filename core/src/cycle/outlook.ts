@@ -7,6 +7,9 @@ import { closeOpenPeriods, givenEnd, MAX_DAYS_AFTER_START } from './periods';
 /** This late, she has more likely stopped logging than had one long cycle. */
 const LAPSED_AFTER_DAYS_LATE = 60;
 
+/** For this long after an assumed end, she may simply still be bleeding. */
+const DAYS_TO_CORRECT_END = 3;
+
 export type CycleStatus =
   | { kind: 'empty' }
   | { kind: 'paused' }
@@ -53,14 +56,18 @@ function statusOf(
   return { kind: 'upcoming', daysUntil: daysBetween(today, nextPeriod) };
 }
 
+function mayEndToday(period: PeriodDates, today: CalendarDate): boolean {
+  const daysIn = daysBetween(period.start_date, today);
+  if (givenEnd(period) || daysIn < 0 || daysIn > MAX_DAYS_AFTER_START) return false;
+  return daysBetween(period.end_date ?? today, today) <= DAYS_TO_CORRECT_END;
+}
+
 export function cycleOutlook<P extends PeriodDates>(input: OutlookInput<P>): CycleOutlook<P> {
   const { profile, today } = input;
   const periods = closeOpenPeriods(input.periods, profile.period_length, today);
   const latest = periods[periods.length - 1];
   const estimate = profile.estimates_paused ? null : estimateCycle(input);
   const current = latest && (latest.end_date ?? today) >= today ? latest : null;
-  const daysIn = latest ? daysBetween(latest.start_date, today) : -1;
-  const canEnd = latest && !givenEnd(latest) && daysIn >= 0 && daysIn <= MAX_DAYS_AFTER_START;
 
   return {
     today,
@@ -72,7 +79,7 @@ export function cycleOutlook<P extends PeriodDates>(input: OutlookInput<P>): Cyc
       estimate && latest
         ? statusOf(estimate, latest, current !== null, today)
         : { kind: profile.estimates_paused ? 'paused' : 'empty' },
-    awaitingEnd: canEnd ? latest : null,
+    awaitingEnd: latest && mayEndToday(latest, today) ? latest : null,
     current,
   };
 }
