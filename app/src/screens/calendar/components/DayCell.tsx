@@ -1,0 +1,83 @@
+import { createContext, type ReactElement, useContext } from 'react';
+import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+import { addDays, type CalendarDate, type DayLog, type DayMark } from '@marea/core';
+import { Icon, MoodFace, Tappable, Text } from '@components/ui';
+import { dayLabel } from '@i18n/calendar';
+import { radius, themedStyles } from '@theme/index';
+import { DayShape, inkOn } from './DayShape';
+
+export interface MonthDays {
+  today: CalendarDate;
+  marks: Record<CalendarDate, DayMark>;
+  logs: Map<CalendarDate, DayLog>;
+  onPress: (date: CalendarDate) => void;
+}
+
+/** The calendar hands a cell nothing but its date. */
+export const MonthDaysContext = createContext<MonthDays | null>(null);
+
+export function LogDot(): ReactElement {
+  return <View style={useStyles().dot} />;
+}
+
+export function DayCell({ date: data }: { date?: DateData }): ReactElement | null {
+  const styles = useStyles();
+  const month = useContext(MonthDaysContext);
+  if (!data || !month) return null;
+
+  const date = data.dateString;
+  const mark = month.marks[date];
+  const log = month.logs.get(date);
+  const isToday = date === month.today;
+  const bledOutsidePeriod = !!log?.flow && log.flow !== 'none' && mark?.period !== 'logged';
+  return (
+    <Tappable
+      aria-label={dayLabel(date, isToday, mark, log)}
+      onPress={() => month.onPress(date)}
+      style={styles.cell}
+    >
+      {isToday && <View style={styles.today} />}
+      <View style={styles.number}>
+        {mark && (
+          <DayShape
+            mark={mark}
+            size={34}
+            joinsBefore={month.marks[addDays(date, -1)]?.fertile}
+            joinsAfter={month.marks[addDays(date, 1)]?.fertile}
+          />
+        )}
+        <Text
+          variant={mark || isToday ? 'strong' : 'body'}
+          color={mark ? inkOn(mark) : 'text'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {data.day}
+        </Text>
+      </View>
+      <View style={styles.logged}>
+        {bledOutsidePeriod && <Icon name="flow" size={14} color="period" />}
+        {log?.mood && <MoodFace mood={log.mood} size={16} />}
+        {log && !log.mood && !bledOutsidePeriod && <LogDot />}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  cell: { alignSelf: 'stretch', minWidth: 0, paddingVertical: 2 },
+  today: {
+    position: 'absolute',
+    top: 0,
+    right: 1,
+    bottom: 0,
+    left: 1,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.brand,
+    backgroundColor: colors.brandWash,
+  },
+  number: { height: 38, alignItems: 'center', justifyContent: 'center' },
+  logged: { height: 17, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  dot: { width: 5, height: 5, borderRadius: radius.round, backgroundColor: colors.quiet },
+}));

@@ -1,0 +1,12 @@
+import { addMonths, endOfMonth } from 'date-fns';
+import { type CalendarDate, localDate, localNoon, monthOf } from '@marea/core';
+
+/** The first and last date of a month, `YYYY-MM`. */
+export function monthRange(month: string): [CalendarDate, CalendarDate] {
+  const first = `${month}-01`;
+  return [first, localDate(endOfMonth(localNoon(first)))];
+}
+
+export function shiftMonth(month: string, months: number): string {
+  return monthOf(localDate(addMonths(localNoon(`${month}-01`), months)));
+}

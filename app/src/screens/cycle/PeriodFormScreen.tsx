@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { addDays, calendarDateSchema, MAX_DAYS_AFTER_START } from '@marea/core';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  DateField,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+} from '@components/ui';
+import { useCycle } from '@hooks/cycle';
+import { common } from '@i18n/common';
+import { dateWords, days, periods } from '@i18n/cycle';
+import { useParams } from '@navigation/routes';
+import { usePeriodForm } from './usePeriodForm';
+
+const COMMON_LENGTHS = [3, 4, 5, 6, 7];
+
+export function PeriodFormScreen(): ReactElement {
+  const { id, suggestedStart } = useParams<'PeriodForm'>() ?? {};
+  const outlook = useCycle();
+  // Held, so that the form stays as it is while a deletion or a sync changes the list.
+  const [original] = useState(outlook.periods.find(period => period.id === id));
+  const form = usePeriodForm(outlook, original, suggestedStart);
+  const { dates, errors, busy } = form;
+  const { today } = outlook;
+
+  const start = calendarDateSchema.safeParse(dates.start).data;
+  const limit = start ? addDays(start, MAX_DAYS_AFTER_START) : today;
+  const lengths = start
+    ? COMMON_LENGTHS.map(length => ({ length, end: addDays(start, length - 1) })).filter(
+        ({ end }) => end <= today,
+      )
+    : [];
+  const assumedEnd = original?.end_assumed && original.start_date === start && original.end_date;
+  const endHint = assumedEnd
+    ? `${periods.assumed(dateWords(assumedEnd, today))}.`
+    : periods.lastHint(outlook.periodLength);
+
+  return (
+    <Screen title={original ? periods.edit : periods.add}>
+      <Card>
+        <DateField
+          label={periods.first}
+          value={dates.start}
+          max={today}
+          hint={form.guessed ? periods.suggested : undefined}
+          error={errors.start}
+          onChange={value => form.change({ start: value })}
+        />
+        <DateField
+          optional
+          label={periods.last}
+          value={dates.end}
+          min={start && start <= today ? start : undefined}
+          max={limit < today ? limit : today}
+          hint={dates.end ? undefined : endHint}
+          error={errors.end}
+          onChange={value => form.change({ end: value })}
+        />
+        {lengths.length > 0 && (
+          <Stack gap="xs">
+            <Text variant="label">{periods.lasted}</Text>
+            <ChipGroup role="radiogroup" aria-label={periods.lasted}>
+              {lengths.map(({ length, end }) => (
+                <Chip
+                  key={length}
+                  role="radio"
+                  label={days(length)}
+                  selected={dates.end === end}
+                  onPress={() => form.change({ end })}
+                />
+              ))}
+            </ChipGroup>
+          </Stack>
+        )}
+      </Card>
+      {!!errors.save && <Notice tone="danger" message={errors.save} />}
+      <Stack gap="sm">
+        <Button label={common.save} busy={busy} onPress={() => form.save('close')} />
+        {original ? (
+          <Button
+            variant="plainDanger"
+            icon="remove"
+            label={periods.remove}
+            disabled={busy}
+            onPress={form.remove}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={periods.saveAndAdd}
+            disabled={busy}
+            onPress={() => form.save('addEarlier')}
+          />
+        )}
+      </Stack>
+    </Screen>
+  );
+}

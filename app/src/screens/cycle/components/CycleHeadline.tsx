@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Stack, Text } from '@components/ui';
+import { useCycle } from '@hooks/cycle';
+import { headline } from '@i18n/cycle';
+
+/** Light text for the inside of Home's header. */
+export function CycleHeadline(): ReactElement {
+  const { status, estimate } = useCycle();
+  const state = headline.state(status);
+  const { kind } = status;
+  const words = kind === 'empty' || kind === 'paused' || kind === 'lapsed' ? headline[kind] : null;
+  return (
+    <Stack gap={0}>
+      <Text role="heading" variant={words ? 'title' : 'display'} color="onHeader">
+        {words ?? (estimate && headline.cycleDay(estimate.cycleDay))}
+      </Text>
+      {!!state && (
+        <Text variant="strong" color="onHeader">
+          {state}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { addDays, calendarMarks, type CycleOutlook, datesBetween, type DayMark } from '@marea/core';
+import { radius, themedStyles } from '@theme/index';
+
+function kindOf(mark: DayMark = {}): 'logged' | 'predicted' | 'ovulation' | 'fertile' | 'plain' {
+  if (mark.period) return mark.period;
+  if (mark.ovulation) return 'ovulation';
+  return mark.fertile ? 'fertile' : 'plain';
+}
+
+/** This cycle, a tick a day, with today standing tall. The rows under it say the same in words. */
+export function CycleStrip({ outlook }: { outlook: CycleOutlook }): ReactElement | null {
+  const styles = useStyles();
+  const { estimate, today } = outlook;
+  if (!estimate || estimate.daysLate > 0) return null;
+  const first = addDays(estimate.nextPeriod, -estimate.averageCycleLength);
+  const marks = calendarMarks(outlook, first, estimate.nextPeriod);
+  return (
+    <View aria-hidden style={styles.strip}>
+      {datesBetween(first, estimate.nextPeriod).map(date => (
+        <View key={date} style={styles.day}>
+          <View
+            style={[styles.tick, styles[kindOf(marks[date])], date === today && styles.today]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  strip: { height: 28, flexDirection: 'row', alignItems: 'center' },
+  day: { flex: 1, alignItems: 'center' },
+  tick: { width: '70%', maxWidth: 10, height: 12, borderRadius: radius.round },
+  plain: { backgroundColor: colors.border },
+  logged: { backgroundColor: colors.period },
+  predicted: { borderWidth: 1, borderColor: colors.period, backgroundColor: colors.periodWash },
+  fertile: { backgroundColor: colors.fertile },
+  ovulation: { backgroundColor: colors.ovulation },
+  today: { width: '100%', maxWidth: 12, height: 28, borderWidth: 2, borderColor: colors.text },
+}));
