@@ -1,5 +1,6 @@
 import {
   type CyclePart,
+  LEAST_FOR_AVERAGE,
   LEAST_FOR_CHANGE,
   LEAST_FOR_PART,
   type MoodFinding,
@@ -33,14 +34,15 @@ export const trendText = {
     average === null
       ? `Mood chart, ${span}: no moods logged.`
       : `Mood chart, ${span}: ${days(logged)} logged, average ${score(average)} out of 5.`,
-  emptyLatest: 'Your trend starts with one mood',
-  emptyLatestBody: 'Each day that you log adds a dot here.',
+  emptyLatest: 'No moods in the last 30 days',
+  emptyLatestBody: 'Log one and your trend begins.',
   emptyPast: 'No moods in these 30 days',
   emptyPastBody: 'Choose a day to fill it in.',
   arriving: 'Your diary is still arriving',
   arrivingBody: 'Stay online and your moods will appear here.',
   mood: 'Mood',
   average: '7-day average',
+  averageNeeds: `A 7-day average appears with ${LEAST_FOR_AVERAGE} moods in a week.`,
   period: 'Period',
   lightUp: 'Light up a tag',
   tagChip: (name: string, count: number): string => `${name} · ${count}`,
@@ -101,6 +103,7 @@ export const cyclePartText = {
   days,
   note: 'Your average over the last year, with your cycles lined up. Small differences can be chance.',
   needsMoods: `Each part shows once it has ${days(LEAST_FOR_PART)} with a mood.`,
+  lateDays: 'Days late in a cycle count once you log the next period.',
   needsPeriod: 'Log a period in the Calendar to see your mood beside your cycle.',
   openCalendar: 'Open the Calendar',
 };

@@ -7,7 +7,7 @@ export const TREND_DAYS = 30;
 export const AVERAGE_DAYS = 7;
 
 /** With fewer moods than this in its seven days, the average would only repeat them. */
-const LEAST_FOR_AVERAGE = 3;
+export const LEAST_FOR_AVERAGE = 3;
 
 /** Each of two windows needs this many moods before their averages are compared. */
 export const LEAST_FOR_CHANGE = 7;

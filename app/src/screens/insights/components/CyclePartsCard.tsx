@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type CyclePart, MOODS, type PartMood } from '@marea/core';
-import { Button, Card, Row, Stack, Text } from '@components/ui';
+import { Button, Card, MoodFace, Row, Stack, Text } from '@components/ui';
 import { cyclePartText as text, score } from '@i18n/insights';
-import { radius, space, themedStyles, useColors } from '@theme/index';
+import { type ColorName, radius, space, useColors } from '@theme/index';
 
-const TRACK_HEIGHT = 112;
+const FACE = 28;
 
-const TONES = {
-  period: { ink: 'period', wash: 'periodWash' },
-  after: { ink: 'success', wash: 'successWash' },
-  middle: { ink: 'ovulation', wash: 'ovulationWash' },
-  premenstrual: { ink: 'premenstrual', wash: 'premenstrualWash' },
-} as const satisfies Record<CyclePart, unknown>;
+/** How far a face rises for each point of mood. */
+const STEP = 22;
+
+const WASHES = {
+  period: 'periodWash',
+  after: 'page',
+  middle: 'page',
+  premenstrual: 'premenstrualWash',
+} as const satisfies Record<CyclePart, ColorName>;
 
 function Part({ part, average, days }: PartMood): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
-  const { ink, wash } = TONES[part];
-  const height = ((average ?? 0) / MOODS.length) * TRACK_HEIGHT;
+  const face = MOODS.find(mood => average !== null && mood === Math.round(average));
+  const rise = ((average ?? 3) - 1) * STEP;
   return (
     <Stack
       fill
@@ -28,16 +30,21 @@ function Part({ part, average, days }: PartMood): ReactElement {
       role="img"
       aria-label={text.describe(text.spoken[part], average, days)}
     >
-      <Text variant="heading" centred color={average === null ? 'quiet' : 'text'}>
-        {average === null ? text.none : score(average)}
-      </Text>
-      <View style={[styles.track, { backgroundColor: colors[wash] }]}>
-        <View style={[styles.bar, { height, backgroundColor: colors[ink] }]} />
+      <View
+        style={[
+          styles.track,
+          { backgroundColor: colors[WASHES[part]], paddingBottom: space.sm + rise },
+        ]}
+      >
+        {face && <MoodFace mood={face} size={FACE} />}
+        <Text variant="strong" color={face ? 'text' : 'quiet'} maxFontSizeMultiplier={1.3}>
+          {average === null ? text.none : score(average)}
+        </Text>
       </View>
       <Text variant="caption" color="quiet" centred>
         {text.days(days)}
       </Text>
-      <Text variant="label" centred maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" centred maxFontSizeMultiplier={1.3}>
         {text.names[part]}
       </Text>
     </Stack>
@@ -45,7 +52,6 @@ function Part({ part, average, days }: PartMood): ReactElement {
 }
 
 export function CyclePartsCard(props: { parts: PartMood[]; hasPeriod: boolean }): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   const shown = props.parts.filter(({ average }) => average !== null).length;
   if (!props.hasPeriod) {
@@ -62,13 +68,13 @@ export function CyclePartsCard(props: { parts: PartMood[]; hasPeriod: boolean })
   }
   return (
     <Card title={text.title}>
-      <Row gap={0} style={styles.parts}>
+      <Row gap="xs" style={styles.parts}>
         {props.parts.map(part => (
           <Part key={part.part} {...part} />
         ))}
       </Row>
       <Text variant="small" color="quiet">
-        {[shown > 0 && text.note, shown < props.parts.length && text.needsMoods]
+        {[shown > 0 && text.note, shown < props.parts.length && text.needsMoods, text.lateDays]
           .filter(Boolean)
           .join(' ')}
       </Text>
@@ -76,14 +82,12 @@ export function CyclePartsCard(props: { parts: PartMood[]; hasPeriod: boolean })
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   parts: { alignItems: 'flex-start' },
   track: {
-    width: space.xl,
-    height: TRACK_HEIGHT,
-    alignSelf: 'center',
+    height: 4 * STEP + FACE + 2 * space.xl,
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    borderRadius: radius.round,
+    borderRadius: radius.control,
   },
-  bar: { borderRadius: radius.round },
-}));
+});

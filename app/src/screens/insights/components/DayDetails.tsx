@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { addDays, type CalendarDate } from '@marea/core';
 import { Button, IconButton, MoodFace, Row, Stack, Tappable, Text } from '@components/ui';
-import { capitalise, dayName, moodNames } from '@i18n/common';
+import { dayName, moodNames } from '@i18n/common';
 import { dayText } from '@i18n/insights';
 import { radius, space, themedStyles } from '@theme/index';
 import type { ChartDay } from '../useMoodInsights';
@@ -19,7 +19,7 @@ function factsOf({ inPeriod, average }: ChartDay): string {
 }
 
 function tagsOf({ tags }: ChartDay): string {
-  return tags.map(tag => capitalise(tag.name)).join(' · ');
+  return tags.map(tag => tag.name).join(' · ');
 }
 
 interface DayPanelProps {

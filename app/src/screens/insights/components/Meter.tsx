@@ -51,5 +51,5 @@ const useStyles = themedStyles(colors => ({
   name: { width: '32%' },
   label: { flex: 1 },
   fill: { flex: 1 },
-  value: { width: '20%', textAlign: 'right' },
+  value: { minWidth: 50, textAlign: 'right' },
 }));

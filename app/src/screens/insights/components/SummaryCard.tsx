@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MOODS } from '@marea/core';
 import { Card, Divider, Icon, MoodFace, Row, Section, Stack, Text } from '@components/ui';
-import { capitalise, moodNames } from '@i18n/common';
+import { moodNames } from '@i18n/common';
 import { score, summaryText } from '@i18n/insights';
 import { useColors } from '@theme/index';
 import type { Trend } from '../useMoodInsights';
@@ -75,7 +75,7 @@ export function SummaryCard({ trend, average }: { trend: Trend; average: number 
         {tags.slice(0, TOP_TAGS).map(({ tag, days }) => (
           <Meter
             key={tag.key}
-            label={capitalise(tag.name)}
+            label={tag.name}
             value={summaryText.days(days)}
             share={days / mostTagged}
             color={colors.brand}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Tag, TagCount } from '@marea/core';
 import { Chip, Stack, Text } from '@components/ui';
-import { capitalise } from '@i18n/common';
 import { trendText } from '@i18n/insights';
 import { space } from '@theme/index';
 
@@ -30,8 +29,8 @@ export function TagLights({ tags, lit, onLight }: TagLightsProps): ReactElement 
         contentContainerStyle={styles.chips}
         renderItem={({ item: { tag, days } }) => (
           <Chip
-            label={trendText.tagChip(capitalise(tag.name), days)}
-            aria-label={trendText.tagDays(capitalise(tag.name), days)}
+            label={trendText.tagChip(tag.name, days)}
+            aria-label={trendText.tagDays(tag.name, days)}
             selected={tag.key === lit?.key}
             onPress={() => onLight(tag.key === lit?.key ? undefined : tag.key)}
           />

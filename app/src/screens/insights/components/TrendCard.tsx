@@ -79,7 +79,7 @@ export function TrendCard(props: TrendCardProps): ReactElement {
       <TrendChart
         days={days}
         label={loaded ? trendText.chart(span, trend.daysLogged, trend.average) : span}
-        chosen={chosen?.date}
+        chosen={trend.daysLogged > 0 ? chosen?.date : tapped}
         lit={lit}
         onChoose={choose}
         message={loaded && trend.daysLogged === 0 && <NoMoods latest={latest} />}

@@ -4,14 +4,15 @@ import { type CalendarDate, formatDate, MOODS, type Tag } from '@marea/core';
 import { MoodFace, Text } from '@components/ui';
 import { radius, size, space, themedStyles } from '@theme/index';
 import type { ChartDay } from '../useMoodInsights';
-import { HEADROOM, LANE, PLOT_HEIGHT, TrendLines } from './TrendLines';
+import { LANE, PLOT_HEIGHT, PLOT_LIFT, TrendLines } from './TrendLines';
 
 const AXIS_WIDTH = 26;
 const DATE_WIDTH = 56;
+const RING = 18;
 const BEST_FIRST = [...MOODS].reverse();
 
-/** A date under every seventh column, counted back from the last. */
-const DATED_COLUMNS = [1, 8, 15, 22, 29];
+/** A date under every ninth column, counted back from the last. */
+const DATED_COLUMNS = [2, 11, 20, 29];
 
 /** The screen's and the card's padding, and the card's border, on both sides. */
 const MARGINS = 4 * space.lg + 2;
@@ -48,6 +49,8 @@ export function TrendChart(props: TrendChartProps): ReactElement {
     left: from * column,
     width: length * column,
   });
+  const chosenAt = days.findIndex(day => day.date === chosen);
+  const chosenMood = days[chosenAt]?.mood;
   const chooseTouched = (): void => {
     const day = days[Math.min(Math.floor(touchedAt.current / column), days.length - 1)];
     if (day) onChoose(day.date);
@@ -85,7 +88,19 @@ export function TrendChart(props: TrendChartProps): ReactElement {
                 <View style={styles.rule} />
               </View>
             ))}
-            <View style={[styles.chosen, columns(days.findIndex(day => day.date === chosen))]} />
+            {chosenAt >= 0 && (
+              <View style={[styles.chosen, columns(chosenAt)]}>
+                <View style={styles.cursor} />
+                {!!chosenMood && (
+                  <View
+                    style={[
+                      styles.ring,
+                      { top: (MOODS.length - chosenMood + 0.5) * LANE - RING / 2 },
+                    ]}
+                  />
+                )}
+              </View>
+            )}
             {days.map(
               (day, i) =>
                 day.tags.some(tag => tag.key === lit?.key) && (
@@ -136,7 +151,7 @@ const useStyles = themedStyles(colors => ({
   rule: { height: 1, backgroundColor: colors.border },
   plot: { height: PLOT_HEIGHT },
   drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  lines: { position: 'absolute', top: -HEADROOM, left: 0, right: 0 },
+  lines: { position: 'absolute', top: PLOT_LIFT, left: 0, right: 0 },
   period: {
     ...band,
     borderRadius: space.xs,
@@ -144,8 +159,18 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.period,
     backgroundColor: colors.periodWash,
   },
-  chosen: { ...band, borderRadius: radius.round, borderWidth: 1, borderColor: colors.outline },
-  lit: { ...band, borderRadius: radius.round, backgroundColor: colors.premenstrual, opacity: 0.2 },
+  chosen: { ...band, alignItems: 'center' },
+  cursor: { flex: 1, width: 1, backgroundColor: colors.outline },
+  ring: {
+    position: 'absolute',
+    width: RING,
+    height: RING,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.text,
+    backgroundColor: colors.card,
+  },
+  lit: { ...band, borderRadius: radius.round, backgroundColor: colors.outline, opacity: 0.3 },
   overlay: {
     ...StyleSheet.absoluteFill,
     height: PLOT_HEIGHT,

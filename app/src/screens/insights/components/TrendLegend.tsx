@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Row, Text } from '@components/ui';
 import { trendText } from '@i18n/insights';
-import { radius, themedStyles } from '@theme/index';
+import { radius, space, themedStyles } from '@theme/index';
 import type { ChartDay } from '../useMoodInsights';
 
 /** Names only the marks that the chart has. */
@@ -25,12 +25,17 @@ export function TrendLegend({ days }: { days: readonly ChartDay[] }): ReactEleme
           </Text>
         </Row>
       ))}
+      {drawn.mood && days.every(day => day.average === null) && (
+        <Text variant="caption" color="quiet" centred>
+          {trendText.averageNeeds}
+        </Text>
+      )}
     </Row>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  legend: { justifyContent: 'center' },
+  legend: { justifyContent: 'center', rowGap: space.xs },
   mood: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.mood[3] },
   average: { width: 16, height: 3, borderRadius: radius.round, backgroundColor: colors.brand },
   period: {

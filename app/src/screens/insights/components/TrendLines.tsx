@@ -8,8 +8,8 @@ import type { ChartDay } from '../useMoodInsights';
 export const LANE = 36;
 export const PLOT_HEIGHT = LANE * MOODS.length;
 
-/** The library leaves this much room above its plot. */
-export const HEADROOM = 10;
+/** The library draws its plot this far above its own box. */
+export const PLOT_LIFT = 1;
 
 /** Hexadecimal opacity. */
 const FAINT = '40';
