@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { APP_NAME } from '@marea/core';
 import { createTransport } from 'nodemailer';
@@ -51,4 +52,15 @@ export function createMailer(settings: Settings): Mailer {
   if (settings.SMTP_URL) return smtpMailer(settings.SMTP_URL, settings);
   if (isLocalOnly(settings)) return folderMailer(settings);
   return { send: () => Promise.reject(Object.assign(new Error(), { code: 'SMTP_URL_NOT_SET' })) };
+}
+
+/** A mail in the folder holds her address, and its link is dead after a day. */
+export async function dropOldMail(settings: Settings): Promise<void> {
+  const folder = mailFolder(settings);
+  if (!existsSync(folder)) return;
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    const isOld = Date.now() - (await stat(path)).mtimeMs > 24 * 60 * 60_000;
+    if (isOld && name.endsWith('.eml')) await rm(path);
+  }
 }

@@ -1,5 +1,8 @@
+import { getTableName } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { completeDeletion, requestDeletion } from '../src/account/deletion';
 import { startTestServer, type Client, type Person, type TestServer } from './server';
+import { tablesHolding } from './traces';
 
 export interface AccessCase {
   url?: string;
@@ -54,6 +57,8 @@ export function testAccess(subject: string, entries: Record<string, AccessEntry>
 
   describe.each(Object.entries(entries))('%s', (route, entry) => {
     const [method, path] = route.split(' ') as [string, string];
+    // Under /auth, a 401 is about the credentials in the body.
+    const needsSignIn = entry.expect.stranger === 401 && !path.startsWith('/auth/');
     async function arrange() {
       const owner = await server.member();
       const request = (await entry.arrange?.(owner, server)) ?? {};
@@ -74,7 +79,31 @@ export function testAccess(subject: string, entries: Record<string, AccessEntry>
       await intact?.();
     });
 
-    if (entry.expect.stranger === 401)
+    // Whatever `arrange` stores doubles as a sample for export and deletion.
+    if (entry.arrange && needsSignIn)
+      test("exports the owner's records to her alone, and erases them", async () => {
+        const { owner, secret } = await arrange();
+        const rules = server.services.subjects.flatMap(each => each.tables);
+        const named = (wanted: typeof rules) => wanted.map(rule => getTableName(rule.table));
+
+        const exported = (await owner.get('/account/export')).body;
+        const holding = await tablesHolding(server, owner.id);
+        for (const name of named(rules.filter(rule => 'hers' in rule)))
+          if (holding.includes(name)) expect(exported[name], name).not.toEqual([]);
+        const others = JSON.stringify((await (await server.member()).get('/account/export')).body);
+        for (const text of [owner.id, secret ?? owner.email]) expect(others).not.toContain(text);
+
+        await completeDeletion(
+          server.services,
+          (await requestDeletion(server.services, owner.id)).id,
+        );
+        const outlasting = named(rules.filter(rule => rule.outlastsAccount));
+        expect(
+          (await tablesHolding(server, owner.id)).filter(name => !outlasting.includes(name)),
+        ).toEqual([]);
+      });
+
+    if (needsSignIn)
       test('refuses the token of an ended sign-in', async () => {
         const { owner, ask, intact } = await arrange();
         await owner.post('/auth/logout', {});

@@ -11,8 +11,9 @@ export interface Limit {
 }
 
 export const PASSWORD_TRIES: Limit = { name: 'password', max: 10, minutes: 15 };
-export const MAILS_TO_ADDRESS: Limit = { name: 'mail to', max: 5, minutes: 15 };
-export const MAILS_FROM_ACCOUNT: Limit = { name: 'mail from', max: 10, minutes: 60 };
+export const LINKS_TO_ADDRESS: Limit = { name: 'link', max: 5, minutes: 15 };
+export const CONFIRMATIONS_TO_ADDRESS: Limit = { name: 'confirmation', max: 5, minutes: 15 };
+export const ADDRESS_CHANGES: Limit = { name: 'address change', max: 10, minutes: 60 };
 
 /**
  * Counts an attempt, in the database so that all instances agree, and refuses one too many.

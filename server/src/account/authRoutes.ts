@@ -1,5 +1,12 @@
 import cookie from '@fastify/cookie';
-import { loginSchema, refreshSchema, signupSchema, tokensSchema } from '@marea/core';
+import {
+  loginSchema,
+  magicLinkSchema,
+  refreshSchema,
+  signupSchema,
+  tokensSchema,
+  verifyLinkSchema,
+} from '@marea/core';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ApiError, signedOut } from '../errors';
@@ -7,6 +14,8 @@ import { bearerToken, Caller } from '../http/access';
 import type { Routes } from '../subject';
 import { createAccount, findAccountByEmail, lockOpenAccount } from './accounts';
 import { countAttempt } from './attempts';
+import { mailSignInLink, tryMailConfirmation } from './linkMail';
+import { openLink } from './openLink';
 import { hashPassword, passwordMatches } from './passwords';
 import { clearRefreshCookie, handOver, presentedRefreshToken } from './refreshCookie';
 import { endSignIn, refreshSignIn, startSignIn } from './signIns';
@@ -38,9 +47,11 @@ export const authRoutes: Routes = async app => {
     },
     async ({ body: { email, password } }, reply) => {
       const password_hash = await hashPassword(password);
-      const tokens = await db.transaction(async tx =>
-        startSignIn(services, tx, await createAccount(tx, { email, password_hash })),
-      );
+      const { id, tokens } = await db.transaction(async tx => {
+        const account = await createAccount(tx, { email, password_hash });
+        return { id: account.id, tokens: await startSignIn(services, tx, account) };
+      });
+      await tryMailConfirmation(services, id, email);
       return handOver(reply, tokens);
     },
   );
@@ -62,6 +73,36 @@ export const authRoutes: Routes = async app => {
         return startSignIn(services, tx, account);
       });
       return handOver(reply, tokens);
+    },
+  );
+
+  app.post(
+    '/auth/magic-link',
+    {
+      config,
+      preHandler,
+      schema: {
+        summary: 'Mail a sign-in link',
+        body: magicLinkSchema,
+        response: { 204: z.null() },
+      },
+    },
+    async ({ body }, reply) => {
+      await mailSignInLink(services, body.email);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.post(
+    '/auth/magic-link/verify',
+    {
+      config,
+      preHandler,
+      schema: { summary: 'Open a sign-in or confirmation link', body: verifyLinkSchema, response },
+    },
+    async (request, reply) => {
+      const device = Caller.fromToken(services, bearerToken(request));
+      return handOver(reply, await openLink(services, request.body, device));
     },
   );
 

@@ -1,11 +1,19 @@
 import { eq } from 'drizzle-orm';
 import type { Subject } from '../subject';
+import { accountRoutes } from './accountRoutes';
 import { authRoutes } from './authRoutes';
+import { eraseOverdueAccounts } from './deletion';
+import { dropExpired } from './expiry';
+import { phonePageRoutes } from './phonePage';
 import { accounts, attemptCounts, deletionRequests, emailLinks, signIns } from './tables';
 
 export const account: Subject = {
   name: 'account',
-  routes: [authRoutes],
+  routes: [authRoutes, accountRoutes, phonePageRoutes],
+  jobs: [
+    { name: 'erase-accounts', cron: '5 * * * *', atStart: true, run: eraseOverdueAccounts },
+    { name: 'drop-expired', cron: '10 * * * *', atStart: true, run: dropExpired },
+  ],
   tables: [
     { table: accounts, notExported: 'The export opens with it, as `account`.' },
     {

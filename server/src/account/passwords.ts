@@ -9,21 +9,34 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 
 let decoyHash: Promise<string> | undefined;
 
+const lastInLine = new Map<string, Promise<unknown>>();
+
+function inTurn<T>(key: string, work: () => Promise<T>): Promise<T> {
+  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work).finally(() => {
+    if (lastInLine.get(key) === turn) lastInLine.delete(key);
+  });
+  lastInLine.set(key, turn);
+  return turn;
+}
+
 /**
  * Takes as long, and counts the same, with no account or no password as with one. A try is counted
- * before it is checked, so that guesses sent together cannot pass the limit.
+ * before it is checked, so guesses sent together cannot pass the limit. An account's tries take
+ * turns, so right passwords sent together never reach it.
  */
-export async function passwordMatches(
+export function passwordMatches(
   services: Services,
   who: string,
   storedHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  await countAttempt(services, PASSWORD_TRIES, who);
-  const against = storedHash ?? (await (decoyHash ??= hashPassword(randomToken())));
-  const matches = await verify(against, password.normalize('NFKC'));
-  if (matches) await forgetAttempts(services, PASSWORD_TRIES, who);
-  return matches;
+  return inTurn(who, async () => {
+    await countAttempt(services, PASSWORD_TRIES, who);
+    const against = storedHash ?? (await (decoyHash ??= hashPassword(randomToken())));
+    const matches = await verify(against, password.normalize('NFKC'));
+    if (matches) await forgetAttempts(services, PASSWORD_TRIES, who);
+    return matches;
+  });
 }
 
 /** Not a 401, which would make the app think that her sign-in had ended. */

@@ -1,0 +1,56 @@
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import {
+  anyone,
+  newAddress,
+  PASSWORD,
+  signedIn,
+  testAccess,
+  type Person,
+  type TestServer,
+} from '../../testing';
+import { accounts } from './tables';
+
+const hers =
+  (body?: unknown) =>
+  async (owner: Person, { db }: TestServer) => {
+    const read = () => db.select().from(accounts).where(eq(accounts.id, owner.id));
+    const before = await read();
+    return { body, secret: owner.email, intact: async () => expect(await read()).toEqual(before) };
+  };
+
+testAccess('account', {
+  'POST /auth/signup': {
+    expect: anyone(409),
+    arrange: owner => ({ body: { email: owner.email, password: PASSWORD } }),
+  },
+  'POST /auth/login': {
+    expect: anyone(401),
+    arrange: owner => ({ body: { email: owner.email, password: PASSWORD } }),
+  },
+  'POST /auth/magic-link': {
+    expect: anyone(204),
+    arrange: owner => ({ body: { email: owner.email } }),
+  },
+  'POST /auth/magic-link/verify': {
+    expect: anyone(400),
+    arrange: () => ({ body: { token: 'guess' } }),
+  },
+  'POST /auth/refresh': {
+    expect: anyone(401),
+    arrange: owner => ({ body: { refresh_token: owner.access_token } }),
+  },
+  'POST /auth/logout': {
+    expect: anyone(204),
+    arrange: owner => ({
+      body: { refresh_token: owner.signInId },
+      intact: async () => expect((await owner.get('/account')).status).toBe(200),
+    }),
+  },
+  'GET /account': { expect: signedIn(), arrange: hers() },
+  'PUT /account/email': { expect: signedIn(), arrange: hers({ email: newAddress() }) },
+  'POST /account/confirmation': { expect: signedIn(409), arrange: hers() },
+  'PUT /account/password': { expect: signedIn(), arrange: hers({ password: PASSWORD }) },
+  'GET /account/export': { expect: signedIn(), arrange: hers() },
+  'POST /account/deletion': { expect: signedIn(), arrange: hers() },
+});

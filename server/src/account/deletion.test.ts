@@ -1,0 +1,114 @@
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import {
+  askForLink,
+  claimsOf,
+  PASSWORD,
+  refusal,
+  signUp,
+  startTestServer,
+  tablesHolding,
+  type TestServer,
+} from '../../testing';
+import { deletionRequests, emailLinks } from './tables';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const verify = (body: object) => server.stranger.post('/auth/magic-link/verify', body);
+
+test('the export holds her account and no hash', async () => {
+  const her = await signUp(server);
+  const { body } = await her.get('/account/export');
+  expect(body).toMatchObject({
+    account: { id: her.id, email: her.email },
+    sign_ins: [{ id: claimsOf(her).sid }],
+    email_links: [{ email: her.email }],
+  });
+  expect(JSON.stringify(body)).not.toMatch(/_hash|argon2/);
+});
+
+test('while a deletion is pending, no password, link or token opens the account', async () => {
+  const her = await signUp(server);
+  const { body: elsewhere } = await verify({
+    token: await askForLink(server, her.email),
+    password: PASSWORD,
+  });
+  const earlierLink = await askForLink(server, her.email);
+  expect((await her.post('/account/deletion')).body).toMatchObject({
+    user_id: her.id,
+    status: 'pending',
+  });
+
+  for (const { access_token, refresh_token } of [her, elsewhere]) {
+    expect((await server.withToken(access_token).get('/account/export')).status).toBe(401);
+    expect((await server.stranger.post('/auth/refresh', { refresh_token })).status).toBe(401);
+  }
+  const pending = refusal(403, 'deletion_pending');
+  expect(
+    await server.stranger.post('/auth/login', { email: her.email, password: PASSWORD }),
+  ).toMatchObject(pending);
+  expect(await verify({ token: earlierLink })).toMatchObject(pending);
+  expect(await verify({ token: await askForLink(server, her.email) })).toMatchObject(pending);
+});
+
+test('a login that races the deletion leaves no sign-in behind', async () => {
+  const her = await signUp(server);
+  const login = () => server.stranger.post('/auth/login', { email: her.email, password: PASSWORD });
+  await Promise.all([login(), login(), her.post('/account/deletion'), login()]);
+  expect(await tablesHolding(server, her.id)).not.toContain('sign_ins');
+});
+
+test("a stranger's closed account does not keep her from her own address", async () => {
+  const stranger = await signUp(server);
+  await stranger.post('/account/deletion');
+  const token = await askForLink(server, stranger.email);
+  expect(await verify({ token, password: PASSWORD })).toMatchObject(
+    refusal(403, 'deletion_pending'),
+  );
+  expect(claimsOf((await verify({ token, new_account: true })).body).sub).not.toBe(stranger.id);
+});
+
+test('the timed job erases her with no admin, frees the address, and touches nobody else', async () => {
+  const [overdue, recent, staying] = [
+    await signUp(server),
+    await signUp(server),
+    await signUp(server),
+  ];
+  for (const each of [overdue, recent]) await each.post('/account/deletion');
+  await askForLink(server, overdue.email);
+  const hers = eq(deletionRequests.user_id, overdue.id);
+  await server.db
+    .update(deletionRequests)
+    .set({ requested_at: sql`now() - interval '8 days'` })
+    .where(hers);
+  await server.runJob('erase-accounts');
+
+  expect(await tablesHolding(server, overdue.email)).toEqual([]);
+  expect(await tablesHolding(server, overdue.id)).toEqual(['deletion_requests']);
+  expect(await server.db.select().from(deletionRequests).where(hers)).toMatchObject([
+    { status: 'done' },
+  ]);
+  expect(await tablesHolding(server, recent.email)).toEqual(['accounts']);
+  expect((await staying.get('/account')).status).toBe(200);
+  expect((await signUp(server, overdue.email)).id).not.toBe(overdue.id);
+});
+
+test('only an admin can read deletion requests', async () => {
+  await (await server.member()).post('/account/deletion');
+  expect(await (await server.professional()).db.select().from(deletionRequests)).toEqual([]);
+  expect(await (await server.admin()).db.select().from(deletionRequests)).not.toEqual([]);
+});
+
+test('an address that only asked for a link is forgotten once the link expires', async () => {
+  const [old, fresh] = ['old@example.test', 'fresh@example.test'];
+  for (const email of [old, fresh]) await askForLink(server, email);
+  await server.db
+    .update(emailLinks)
+    .set({ expires_at: sql`now() - interval '1 second'` })
+    .where(eq(emailLinks.email, old));
+  await server.runJob('drop-expired');
+  expect(await tablesHolding(server, old)).toEqual([]);
+  expect(await tablesHolding(server, fresh)).toEqual(['email_links']);
+});
