@@ -12,7 +12,7 @@ export function GradientHeader({ style, children, ...rest }: ViewProps): ReactEl
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
-            <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
+            <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.headerFrom} />
               <Stop offset="1" stopColor={colors.headerTo} />
             </LinearGradient>

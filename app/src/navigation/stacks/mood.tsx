@@ -1,5 +1,10 @@
+import { HistoryScreen } from '@screens/history/HistoryScreen';
+import { DayLogScreen } from '@screens/log/DayLogScreen';
+import { TagsScreen } from '@screens/tags/TagsScreen';
 import type { Screens } from '../routes';
 
-// Add routes with: declare module '../routes' { interface Routes { Name: { id: string } } }
-
-export const moodScreens: Screens = {};
+export const moodScreens: Screens = {
+  DayLog: DayLogScreen,
+  History: HistoryScreen,
+  Tags: TagsScreen,
+};

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Mood, MOODS } from '@marea/core';
+import { moodNames } from '@i18n/common';
+import { moodText } from '@i18n/mood';
+import { radius, space, useColors } from '@theme/index';
+import { MoodFace, Tappable, Text } from './ui';
+
+interface MoodPickerProps {
+  /** For screen readers. */
+  label: string;
+  value: Mood | null;
+  onChange: (mood: Mood) => void;
+}
+
+/** Five large labelled faces. */
+export function MoodPicker({ label, value, onChange }: MoodPickerProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.faces}>
+      {MOODS.map(mood => {
+        const chosen = mood === value;
+        const backgroundColor = chosen ? colors.mood[mood] : colors.moodWash[mood];
+        return (
+          <Tappable
+            key={mood}
+            role="radio"
+            aria-label={moodText.face(mood)}
+            aria-checked={chosen}
+            onPress={() => onChange(mood)}
+            style={styles.face}
+          >
+            <View style={[styles.disc, { backgroundColor }]}>
+              <MoodFace mood={mood} size={34} color={chosen ? 'onAccent' : undefined} />
+            </View>
+            <Text
+              variant={chosen ? 'label' : 'small'}
+              color={chosen ? 'text' : 'quiet'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {moodNames[mood]}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  faces: { flexDirection: 'row', gap: space.xs },
+  face: { flex: 1, alignItems: 'center', gap: space.xs },
+  disc: {
+    width: '100%',
+    maxWidth: 56,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

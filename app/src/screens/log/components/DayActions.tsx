@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button, IconButton, Row } from '@components/ui';
+import type { Undoable } from '@hooks/diary';
+import { common } from '@i18n/common';
+import { dayLog } from '@i18n/mood';
+import { showFailure, showToast } from '@store/overlays';
+import type { DayForm } from '../useDayForm';
+
+interface DayActionsProps {
+  form: DayForm;
+  name: string;
+  onDone: () => void;
+}
+
+export function DayActions({ form, name, onDone }: DayActionsProps): ReactElement {
+  const [busy, setBusy] = useState(false);
+
+  async function run(
+    action: () => Promise<Undoable>,
+    message: string,
+    then?: () => void,
+  ): Promise<void> {
+    Keyboard.dismiss();
+    setBusy(true);
+    try {
+      showToast(message, (await action()).undo);
+      then?.();
+    } catch (error) {
+      showFailure(error);
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return (
+    <Row>
+      {form.logged && (
+        <IconButton
+          icon="remove"
+          color="danger"
+          label={dayLog.deleteDay}
+          disabled={busy}
+          onPress={() => run(form.remove, dayLog.deleted(name), onDone)}
+        />
+      )}
+      {form.dirty && (
+        <Button
+          variant="secondary"
+          label={dayLog.discard}
+          disabled={busy}
+          onPress={() => run(form.discard, dayLog.discarded)}
+        />
+      )}
+      <Button
+        fill
+        label={common.save}
+        disabled={busy}
+        onPress={() => (form.dirty ? run(form.save, dayLog.saved(name), onDone) : onDone())}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { BLANK_DAY, type CalendarDate } from '@marea/core';
+import { ListRow, RowGroup } from '@components/ui';
+import { useDay } from '@hooks/diary';
+import { useToday } from '@hooks/useToday';
+import { dayName } from '@i18n/common';
+import { dayLog } from '@i18n/mood';
+import { applyDraft, type Draft, draftOf } from '../draft';
+import { useDayDrafts } from '../useDayForm';
+
+interface DraftRowProps {
+  except?: CalendarDate;
+  onOpen: (date: CalendarDate) => void;
+}
+
+/** The way back to each log that she left unsaved. */
+export function DraftRow({ except, onOpen }: DraftRowProps): ReactElement {
+  const [drafts = {}] = useDayDrafts();
+  return (
+    <>
+      {Object.entries(drafts).map(
+        ([date, draft]) =>
+          date !== except && <OneDraft key={date} date={date} draft={draft} onOpen={onOpen} />,
+      )}
+    </>
+  );
+}
+
+function OneDraft({
+  date,
+  draft,
+  onOpen,
+}: DraftRowProps & { date: CalendarDate; draft?: Draft }): ReactElement | null {
+  const today = useToday();
+  const { day = BLANK_DAY, loaded } = useDay(date);
+  if (!loaded || !draftOf(day, applyDraft(day, draft))) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="edit"
+        title={dayLog.draft(dayName(date, today))}
+        detail={dayLog.draftDetail}
+        onPress={() => onOpen(date)}
+      />
+    </RowGroup>
+  );
+}

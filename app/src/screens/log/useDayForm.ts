@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { BLANK_DAY, type CalendarDate, type DayFields } from '@marea/core';
+import { type Loading, type Undoable, useDay, useDiary, useDraft } from '@hooks/diary';
+import { showFailure } from '@store/overlays';
+import { applyDraft, type Draft, draftOf } from './draft';
+
+type Drafts = Record<CalendarDate, Draft | undefined>;
+
+export function useDayDrafts(): [Drafts | undefined, (drafts: Drafts) => Promise<void>] {
+  return useDraft<Drafts>('day-logs');
+}
+
+export interface DayForm extends Loading {
+  values: DayFields;
+  logged: boolean;
+  dirty: boolean;
+  change(fields: Partial<DayFields>): void;
+  save(): Promise<Undoable>;
+  remove(): Promise<Undoable>;
+  discard(): Promise<Undoable>;
+}
+
+/** One day's form. Every change is kept on the device as a draft until she saves or discards it. */
+export function useDayForm(date: CalendarDate): DayForm {
+  const diary = useDiary();
+  const { day, ...loading } = useDay(date);
+  const [drafts, saveDrafts] = useDayDrafts();
+  // Typing cannot wait for the disk, and must outlast a failed write.
+  const [unwritten, setUnwritten] = useState<{ draft: Draft | undefined }>();
+
+  const saved = day ?? BLANK_DAY;
+  const values = applyDraft(saved, unwritten ? unwritten.draft : drafts?.[date]);
+  const draft = draftOf(saved, values);
+
+  async function keep(next: Draft | undefined): Promise<void> {
+    const write = { draft: next };
+    setUnwritten(write);
+    const { [date]: _, ...others } = drafts ?? {};
+    await saveDrafts(next ? { ...others, [date]: next } : others);
+    setUnwritten(latest => (latest === write ? undefined : latest));
+  }
+
+  /** Drops the draft only once the action is on disk. */
+  async function finish(action: Promise<Undoable>): Promise<Undoable> {
+    const done = await action;
+    await keep(undefined);
+    return done;
+  }
+
+  return {
+    ...loading,
+    values,
+    logged: day !== undefined,
+    dirty: draft !== undefined,
+    change: fields => void keep(draftOf(saved, { ...values, ...fields })).catch(showFailure),
+    save: () => finish(diary.saveDay(date, current => applyDraft(current, draft))),
+    remove: () => finish(diary.deleteDay(date)),
+    discard: () => finish(Promise.resolve({ undo: () => keep(draft) })),
+  };
+}
