@@ -13,6 +13,7 @@ export type TabRoutes = {
 /** Every route and its parameters. Each file in `stacks/` adds its own by declaration merging. */
 export interface Routes {
   Welcome: undefined;
+  FirstSync: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   DayLog: { date: CalendarDate };

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { messageOf } from '@api/errors';
+import { useSession } from './session';
 
 export interface Toast {
   message: string;
@@ -43,3 +44,9 @@ export function askToConfirm(question: Question): Promise<boolean> {
 export function showEmergency(): void {
   useOverlays.setState({ emergency: true });
 }
+
+// A toast can name a mood or a tag, and its Undo holds her diary: neither is for the next account.
+useSession.subscribe((session, before) => {
+  if (before.account && session.account?.id !== before.account.id)
+    useOverlays.setState({ toast: null });
+});

@@ -1,0 +1,74 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactElement, useMemo } from 'react';
+import { APP_NAME } from '@marea/core';
+import { DiaryProvider } from '@diary/DiaryProvider';
+import { usePreference, useProfile, useSyncStatus } from '@hooks/diary';
+import { linking } from '@platform/linking';
+import { ReminderScheduler } from '@reminders/ReminderScheduler';
+import { WelcomeScreen } from '@screens/auth/WelcomeScreen';
+import { FirstSyncScreen, SKIPPED_FIRST_SYNC } from '@screens/firstSync/FirstSyncScreen';
+import { OnboardingScreen } from '@screens/onboarding/OnboardingScreen';
+import { useSession } from '@store/session';
+import { useColors, useIsDark } from '@theme/index';
+import { MainTabs } from './MainTabs';
+import type { RouteList, Screens } from './routes';
+import { screenLayout } from './screenLayout';
+import { accountScreens } from './stacks/account';
+import { cycleScreens } from './stacks/cycle';
+import { insightsScreens } from './stacks/insights';
+import { moodScreens } from './stacks/mood';
+
+const Stack = createNativeStackNavigator<RouteList>();
+
+/** The browser's history keeps page titles, so they name no screen. */
+const documentTitle = { formatter: () => APP_NAME };
+
+/** Takes each route as a prop, so it renders again only when the set changes. The first one opens. */
+const Navigator = memo(function Navigator(screens: Screens): ReactElement {
+  const colors = useColors();
+  const dark = useIsDark();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors, dark],
+  );
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name as keyof RouteList} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});
+
+function useSignedInScreens(): Screens {
+  const onboarded = useProfile().display_name !== '';
+  const fetched = useSyncStatus().complete;
+  const [skipped] = usePreference(SKIPPED_FIRST_SYNC, false);
+  if (!fetched && !skipped) return { FirstSync: FirstSyncScreen };
+  if (!onboarded) return { Onboarding: OnboardingScreen };
+  return { Tabs: MainTabs, ...moodScreens, ...cycleScreens, ...insightsScreens, ...accountScreens };
+}
+
+function SignedIn(): ReactElement {
+  const screens = useSignedInScreens();
+  return (
+    <>
+      <ReminderScheduler />
+      <Navigator {...screens} />
+    </>
+  );
+}
+
+export function RootNavigator(): ReactElement | null {
+  const { status, account } = useSession();
+  if (status === 'restoring') return null;
+  if (!account) return <Navigator Welcome={WelcomeScreen} />;
+  return (
+    <DiaryProvider accountId={account.id}>
+      <SignedIn />
+    </DiaryProvider>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, ErrorState, Text } from '@components/ui';
+import { syncNow } from '@diary/DiaryProvider';
+import { useDiary, useProfile, useSyncStatus } from '@hooks/diary';
+import { leaving } from '@i18n/account';
+import { emergency } from '@i18n/common';
+import { firstSync } from '@i18n/firstSync';
+import { HeroPage } from '@screens/auth/components/HeroPage';
+import { useSignOut } from '@screens/settings/useSignOut';
+import { showEmergency, showFailure } from '@store/overlays';
+import { radius, themedStyles } from '@theme/index';
+
+export const SKIPPED_FIRST_SYNC = 'skipped-first-sync';
+
+/** Holds the tabs back on a new device, where half a history would give wrong estimates. */
+export function FirstSyncScreen(): ReactElement {
+  const styles = useStyles();
+  const diary = useDiary();
+  const signOut = useSignOut();
+  const { progress, failure } = useSyncStatus();
+  const profileArrived = useProfile().display_name !== '';
+  const percent = progress ? Math.round((100 * progress.received) / progress.total) : 0;
+
+  const hero = (
+    <Text role="heading" variant="title" color="onHeader">
+      {firstSync.title}
+    </Text>
+  );
+  const below = (
+    <>
+      {failure && (
+        <Button variant="plain" label={leaving.signOut} onPress={() => signOut.mutate()} />
+      )}
+      <Button
+        variant="plainDanger"
+        icon="emergency"
+        label={emergency.link}
+        onPress={showEmergency}
+      />
+    </>
+  );
+  return (
+    <HeroPage hero={hero} below={below}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={firstSync.title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+      <Text color="quiet" centred>
+        {progress ? firstSync.progress(progress.received, progress.total) : firstSync.intro}
+      </Text>
+      {failure && <ErrorState error={failure} onRetry={syncNow} />}
+      {failure && profileArrived && (
+        <Button
+          label={firstSync.carryOn}
+          onPress={() => diary.savePreference(SKIPPED_FIRST_SYNC, true).catch(showFailure)}
+        />
+      )}
+    </HeroPage>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  track: { height: 8, borderRadius: radius.round, backgroundColor: colors.brandWash },
+  bar: { height: 8, minWidth: 8, borderRadius: radius.round, backgroundColor: colors.brand },
+}));

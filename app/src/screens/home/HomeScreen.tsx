@@ -1,0 +1,54 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorBoundary, listContent, OfflineBanner, Text } from '@components/ui';
+import { useToday } from '@hooks/useToday';
+import { common } from '@i18n/common';
+import { EstimatesCard } from '@screens/cycle/components/EstimatesCard';
+import { DraftRow } from '@screens/log/components/DraftRow';
+import { MissingAddressNotice } from '@screens/settings/MissingAddressNotice';
+import { themedStyles } from '@theme/index';
+import { HomeHeader, OVERLAP } from './components/HomeHeader';
+import { LowMoodCard } from './components/LowMoodCard';
+import { MissedYesterday } from './components/MissedYesterday';
+import { SyncNote } from './components/SyncNote';
+import { TodayCard } from './components/TodayCard';
+
+export function HomeScreen(): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const focused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.page}>
+      {focused && <StatusBar barStyle="light-content" />}
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <ScrollView>
+        <HomeHeader today={today} />
+        <View style={[listContent, styles.cards]}>
+          <TodayCard today={today} />
+          <OfflineBanner />
+          <MissingAddressNotice />
+          <LowMoodCard today={today} />
+          <DraftRow onOpen={date => navigation.navigate('DayLog', { date })} />
+          <ErrorBoundary>
+            <EstimatesCard />
+          </ErrorBoundary>
+          <MissedYesterday key={today} today={today} />
+          <SyncNote />
+          <Text variant="caption" color="quiet" centred>
+            {common.disclaimer}
+          </Text>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  statusBar: { backgroundColor: colors.headerFrom },
+  cards: { marginTop: -OVERLAP, paddingTop: 0 },
+}));

@@ -1,0 +1,6 @@
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import './page.css';
+
+createRoot(document.getElementById('root')!).render(createElement(App));
