@@ -1,12 +1,22 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@components/ui';
+import { type ReactElement, useState } from 'react';
+import { ErrorBoundary, Screen, Segments } from '@components/ui';
 import { insights } from '@i18n/insights';
+import { CycleInsights } from '@screens/cycle/components/CycleInsights';
 import { MoodInsights } from './components/MoodInsights';
 
+const SUBJECTS = [
+  { value: 'mood', label: insights.mood },
+  { value: 'cycle', label: insights.cycle },
+] as const;
+
 export function InsightsScreen(): ReactElement {
+  const [subject, setSubject] = useState<'mood' | 'cycle'>('mood');
   return (
     <Screen title={insights.title}>
-      <MoodInsights />
+      <Segments label={insights.subject} options={SUBJECTS} value={subject} onChange={setSubject} />
+      <ErrorBoundary key={subject}>
+        {subject === 'mood' ? <MoodInsights /> : <CycleInsights />}
+      </ErrorBoundary>
     </Screen>
   );
 }

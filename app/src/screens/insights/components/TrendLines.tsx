@@ -71,6 +71,8 @@ export const TrendLines = memo(function TrendLines(props: TrendLinesProps): Reac
       xAxisThickness={0}
       yAxisExtraHeight={0}
       disableScroll
+      // Its timers run for four seconds even when nothing is animated.
+      animationDuration={0}
     />
   );
 });
