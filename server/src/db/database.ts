@@ -32,6 +32,8 @@ export interface Database {
   listen(channel: string, listener: Listener): Promise<void>;
   /** Runs SQL text as the server; without values it may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Runs set-up work while no other instance runs any. */
+  alone(work: () => Promise<void>): Promise<void>;
   /** Reclaims dead rows where the database does not do so by itself. */
   vacuum(): Promise<void>;
   close(): Promise<void>;

@@ -19,7 +19,7 @@ export function sqlState(error: unknown): string | undefined {
 export function isPassingFailure(error: unknown): boolean {
   const { code = '', message = '' } = driverError(error) ?? {};
   return (
-    /^(08|40|53|57)...$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/.test(code) ||
+    /^(08|40|53|55|57)...$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/.test(code) ||
     // node-postgres gives these no code.
     /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/.test(message)
   );

@@ -60,7 +60,11 @@ function handle(pool: pg.Pool, identity?: Identity, onCheck?: () => void): Db {
   return db;
 }
 
-async function migrateOnce(config: pg.ClientConfig): Promise<void> {
+/** Instances that start together take turns. Closing the connection releases the lock. */
+async function alone(
+  config: pg.ClientConfig,
+  work: (client: pg.Client) => Promise<void>,
+): Promise<void> {
   const client = new pg.Client(config);
   client.on('error', () => {});
   await client.connect().catch((error: NodeJS.ErrnoException) => {
@@ -69,16 +73,17 @@ async function migrateOnce(config: pg.ClientConfig): Promise<void> {
     );
   });
   try {
-    const { rows } = await client.query(
-      `select pg_has_role('pg_database_owner', 'member') as owns`,
-    );
-    if (!rows[0].owns) throw new SetupError('The user in DATABASE_URL must own its database.');
-    // Instances that start together take turns. Closing the connection releases the lock.
-    await client.query(`select pg_advisory_lock(hashtext('marea migrations'))`);
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    await client.query(`select pg_advisory_lock(hashtext('marea set-up'))`);
+    await work(client);
   } finally {
     await client.end();
   }
+}
+
+async function migrateAsOwner(client: pg.Client): Promise<void> {
+  const { rows } = await client.query(`select pg_has_role('pg_database_owner', 'member') as owns`);
+  if (!rows[0].owns) throw new SetupError('The user in DATABASE_URL must own its database.');
+  await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
 }
 
 export async function openPostgres(url: string, poolSize: number): Promise<Database> {
@@ -88,7 +93,7 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
     keepAlive: true,
     options: '-c timezone=UTC -c datestyle=ISO',
   };
-  await migrateOnce(config);
+  await alone(config, migrateAsOwner);
 
   const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 300_000 });
   // A lost connection fails its own queries and leaves the pool; unheard, it would end the process.
@@ -101,6 +106,7 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
     asCaller: (identity, onCheck) => handle(pool, identity, onCheck),
     listen: (channel, heard) => listener.listen(channel, heard),
     executeSql: (text, values) => pool.query(text, values),
+    alone: work => alone(config, work),
     vacuum: async () => {},
     async close() {
       await listener.close();

@@ -21,7 +21,7 @@ export async function serveBrowserApp(app: FastifyInstance, folder: string): Pro
     const path = request.params['*'];
     const isFile = /\.\w+$/.test(path);
     const file = isFile ? path : 'index.html';
-    if (!existsSync(join(folder, file)))
+    if (file.includes('..') || !existsSync(join(folder, file)))
       throw isFile
         ? notFound('That file')
         : new ApiError(404, 'not_built', 'The browser app has not been built. Run npm start.');
