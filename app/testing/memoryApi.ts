@@ -65,6 +65,7 @@ export function installMemoryApi(...subjects) {
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       query: { ...Object.fromEntries(new URLSearchParams(search)), ...config.params },
       caller: claims && { id: claims.sub, role: claims.role },
+      signInId: claims?.sid,
     };
     api.requests.push(request);
     const route = routes.find(({ pattern }) => match(pattern, call));

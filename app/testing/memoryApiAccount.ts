@@ -27,7 +27,11 @@ export function accountRoutes(api, refuse) {
     'POST /auth/refresh',
     ({ body }) => auth.refresh(body.refresh_token) ?? refuse(401, 'signed_out', 'Sign in again.'),
   );
-  open('POST /auth/logout', ({ body }) => void auth.signIns.delete(body.refresh_token));
+  open('POST /auth/logout', ({ body, signInId }) => {
+    for (const [token, { sid }] of auth.signIns) {
+      if (token === body.refresh_token || sid === signInId) auth.signIns.delete(token);
+    }
+  });
   open('POST /auth/magic-link', () => {});
   open('POST /auth/magic-link/verify', () =>
     refuse(400, 'link_invalid', 'This link has been used or has expired.'),

@@ -51,11 +51,13 @@ export const link = {
   anewTitle: 'Start an empty account?',
   anew: 'You won’t see anything that was logged in the earlier account. If it is yours and you’re signed in to it nowhere else, you will lose your way back to it.',
   anewConfirm: 'Yes, start empty',
-  otherTitle: 'Switch accounts?',
-  other: (email: string | null): string =>
-    `This link is for ${email ?? 'another account'}, and you’re signed in to a different account. Switching signs that one out and removes its data from this device.`,
-  switch: 'Switch accounts',
-  stay: 'Stay signed in',
+  askTitle: 'Open this link?',
+  ask: (email: string | null | undefined): string =>
+    email ? `You’re already signed in as ${email}.` : 'You’re already signed in.',
+  askEffect:
+    'If the link was sent to your own address, it confirms that address. If it was sent to another, it signs you out here and opens that account instead.',
+  open: 'Open the link',
+  switched: (email: string): string => `Switched to the account of ${email}`,
 };
 
 export const onboarding = {

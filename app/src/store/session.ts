@@ -91,7 +91,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function beginSession(account: Identity): Promise<void> {
-  await store({ account });
+  const { removing } = await readStored();
+  await store({ account, removing: removing === account.id ? undefined : removing });
   show({ account });
   credentials.announce(null);
 }

@@ -12,7 +12,10 @@ export async function countUnsynced(accountId: string): Promise<number> {
   }
   const pending = Object.values((await read<Meta>(META))?.documents ?? {});
   const periods = (await read<[string, Entry][]>('periods')) ?? [];
-  const drafts = (await read<unknown[]>(DRAFTS)) ?? [];
+  // A form keeps its drafts under one name, by date, and leaves that empty once they are saved.
+  const drafts = ((await read<[string, unknown][]>(DRAFTS)) ?? []).flatMap(([, value]) =>
+    value && typeof value === 'object' ? Object.keys(value) : [value],
+  );
   const refused = periods.filter(([, entry]) => entry.rejected);
   return pending.reduce((sum, count) => sum + count, refused.length + drafts.length);
 }

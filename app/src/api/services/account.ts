@@ -1,15 +1,9 @@
-import type { Account, AccountExport, ChangeEmail, ChangePassword, Tokens } from '@marea/core';
+import type { Account, AccountExport, ChangeEmail, ChangePassword } from '@marea/core';
 import { http } from '../client';
 import { signOut } from './auth';
 
 export async function fetchAccount(): Promise<Account> {
   return (await http.get<Account>('/account')).data;
-}
-
-/** The account that a mailed link opened, before this device signs in to it. */
-export async function fetchAccountOf({ access_token }: Tokens): Promise<Account> {
-  const headers = { Authorization: `Bearer ${access_token}` };
-  return (await http.get<Account>('/account', { anonymous: true, headers })).data;
 }
 
 export async function changeEmail(input: ChangeEmail): Promise<Account> {

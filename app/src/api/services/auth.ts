@@ -9,16 +9,16 @@ import {
   signedInId,
   type Ending,
 } from '@store/session';
-import { holdAccessToken, http } from '../client';
-
-const asThisDevice = { anonymous: true, headers: credentials.headers };
+import { countUnsynced } from '@store/unsynced';
+import { freshAccessToken, holdAccessToken, http } from '../client';
+import { SignedOutError } from '../errors';
 
 async function revokeIfSignedOut(): Promise<void> {
   if (await followStoredSession()) return;
   const body = await credentials.read();
   if (!body) return;
   try {
-    await http.post('/auth/logout', body, asThisDevice);
+    await http.post('/auth/logout', body, { anonymous: true, headers: credentials.headers });
   } catch {
     return; // The token stays, unused, until the server can be told.
   }
@@ -30,20 +30,30 @@ export function revokeEndedSignIn(): Promise<void> {
   return credentials.exclusively(revokeIfSignedOut);
 }
 
-function openSignIn(path: string, body: object, isNew: boolean = false): Promise<void> {
+interface SignInOptions {
+  isNew?: boolean;
+  headers?: Record<string, string> | null;
+}
+
+function openSignIn(path: string, body: object, options: SignInOptions = {}): Promise<void> {
   return credentials.exclusively(async () => {
     await revokeIfSignedOut();
-    const { data: tokens } = await http.post<Tokens>(path, body, asThisDevice);
+    const headers = { ...credentials.headers, ...options.headers };
+    const { data: tokens } = await http.post<Tokens>(path, body, { anonymous: true, headers });
     await credentials.save(tokens);
-    holdAccessToken(tokens.access_token);
     const account = identityOf(tokens.access_token);
-    if (isNew) markNewAccount(account.id);
+    const replacedId = signedInId();
+    if (replacedId && replacedId !== account.id) {
+      await endSession(replacedId, (await countUnsynced(replacedId)) > 0 ? 'expired' : 'signedOut');
+    }
+    if (options.isNew) markNewAccount(account.id);
+    holdAccessToken(tokens.access_token);
     await beginSession(account);
   });
 }
 
 export function signUp(input: Signup): Promise<void> {
-  return openSignIn('/auth/signup', input, true);
+  return openSignIn('/auth/signup', input, { isNew: true });
 }
 
 export function signIn(input: Login): Promise<void> {
@@ -66,27 +76,16 @@ export async function requestLink(input: MagicLink): Promise<void> {
 }
 
 /**
- * Spends a mailed link. On a device that is signed in, a link to another account changes nothing:
- * its tokens are returned, to be taken with `switchTo` or given up with `decline`.
+ * Spends a mailed link and takes its sign-in, which replaces any that this device has. Whose link
+ * it is shows only afterwards, so ask first. Another account's data is kept if any is unsynced.
  */
-export async function openLink(input: VerifyLink): Promise<Tokens | null> {
-  const accountId = signedInId();
-  if (!accountId) {
-    await openSignIn('/auth/magic-link/verify', input);
-    return null;
-  }
-  // Without the browser's header the reply sets no cookie, so the present sign-in is untouched.
-  const { data: tokens } = await http.post<Tokens>('/auth/magic-link/verify', input);
-  if (identityOf(tokens.access_token).id !== accountId) return tokens;
-  await openSignIn('/auth/refresh', { refresh_token: tokens.refresh_token });
-  return null;
-}
-
-export async function switchTo({ refresh_token }: Tokens): Promise<void> {
-  await signOut();
-  await openSignIn('/auth/refresh', { refresh_token });
-}
-
-export async function decline({ refresh_token }: Tokens): Promise<void> {
-  await http.post('/auth/logout', { refresh_token }, { anonymous: true });
+export async function openLink(input: VerifyLink): Promise<void> {
+  const proof = await freshAccessToken().then(
+    token => ({ Authorization: `Bearer ${token}` }),
+    error => (error instanceof SignedOutError ? null : Promise.reject(error)),
+  );
+  await openSignIn('/auth/magic-link/verify', input, { headers: proof });
+  // If this fails, the replaced sign-in is still one whose refresh token nobody holds.
+  if (proof)
+    await http.post('/auth/logout', {}, { anonymous: true, headers: proof }).catch(() => {});
 }

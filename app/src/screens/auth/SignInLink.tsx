@@ -1,6 +1,7 @@
 import { isTemporary } from '@api/errors';
-import { Button, ErrorState, Notice, Sheet, Skeleton, Stack, Text } from '@components/ui';
-import { leaving, link } from '@i18n/account';
+import { Button, ErrorState, Sheet, Skeleton, Stack, Text } from '@components/ui';
+import { useAccount } from '@hooks/queries/account';
+import { link } from '@i18n/account';
 import { common } from '@i18n/common';
 import { type ReactElement, useState } from 'react';
 import { LinkProof } from './components/LinkProof';
@@ -10,9 +11,25 @@ const TITLES: Record<LinkStep['name'], string> = {
   opening: link.openingTitle,
   proof: link.proofTitle,
   anew: link.anewTitle,
-  other: link.otherTitle,
+  ask: link.askTitle,
   failed: link.failedTitle,
 };
+
+/** A link may be for another account, and must not replace the signed-in one unasked. */
+function AskFirst({ token, flow }: { token: string; flow: LinkFlow }): ReactElement {
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="strong">{link.ask(useAccount().data?.email)}</Text>
+        <Text>{link.askEffect}</Text>
+      </Stack>
+      <Stack gap="sm">
+        <Button label={link.open} onPress={() => flow.start({ token })} />
+        <Button variant="secondary" label={common.cancel} onPress={() => flow.goTo(null)} />
+      </Stack>
+    </>
+  );
+}
 
 function StepBody({ step, flow }: { step: LinkStep; flow: LinkFlow }): ReactElement {
   switch (step.name) {
@@ -41,17 +58,8 @@ function StepBody({ step, flow }: { step: LinkStep; flow: LinkFlow }): ReactElem
           </Stack>
         </>
       );
-    case 'other':
-      return (
-        <>
-          <Text>{link.other(step.email)}</Text>
-          {step.unsynced > 0 && <Notice tone="danger" message={leaving.unsynced(step.unsynced)} />}
-          <Stack gap="sm">
-            <Button label={link.switch} onPress={() => flow.takeOther(step.tokens)} />
-            <Button variant="secondary" label={link.stay} onPress={flow.close} />
-          </Stack>
-        </>
-      );
+    case 'ask':
+      return <AskFirst token={step.token} flow={flow} />;
   }
 }
 
@@ -66,7 +74,7 @@ export function SignInLink(): ReactElement | null {
     <Sheet
       visible={flow.step !== null}
       title={TITLES[shown.name]}
-      onClose={flow.close}
+      onClose={() => flow.goTo(null)}
       onHidden={() => setShown(null)}
     >
       <StepBody step={shown} flow={flow} />

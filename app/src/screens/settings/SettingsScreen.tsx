@@ -1,6 +1,8 @@
 import { Button, ListRow, RowGroup, Screen, Section } from '@components/ui';
 import { deletion, exportText, leaving, privacy, settings } from '@i18n/account';
 import { useNavigation } from '@react-navigation/native';
+import { ReminderSettings } from '@reminders/ReminderSettings';
+import { CycleSettings } from '@screens/cycle/components/CycleSettings';
 import type { ReactElement } from 'react';
 import { AccountRows } from './components/AccountRows';
 import { AppearanceSettings } from './components/AppearanceSettings';
@@ -27,6 +29,8 @@ export function SettingsScreen(): ReactElement {
           />
         </RowGroup>
       </Section>
+      <CycleSettings />
+      <ReminderSettings />
       <AppearanceSettings />
       <Section title={settings.data}>
         <RowGroup>
