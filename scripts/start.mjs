@@ -1,10 +1,11 @@
 import { stopSignals } from './lib/run.mjs';
 
 /**
- * npm passes a stop signal only to the shell that it started, and Debian's shell dies without
- * passing it on. Losing that parent therefore means "stop", or the server would outlive npm.
+ * Gives the server exactly one stop signal, whatever shell npm ran this through. Debian's dies
+ * without passing npm's signal on, so losing the parent means "stop". Under bash one Ctrl-C comes
+ * twice, from the terminal and from npm, and the second would cut the server's shutdown short.
  */
-function stopWithParent() {
+function stopOnce() {
   const parent = process.ppid;
   const watch = setInterval(() => {
     if (process.ppid !== parent) process.kill(process.pid, 'SIGTERM');
@@ -15,11 +16,22 @@ function stopWithParent() {
       clearInterval(watch);
       // Listening cancelled the default of exiting, which is right until the server has started.
       if (process.listenerCount(signal) === 0) process.kill(process.pid, signal);
+      else ignoreRepeats(signal);
     });
   }
 }
 
-if (process.env.npm_lifecycle_event) stopWithParent();
+function ignoreRepeats(signal) {
+  const ignore = () => {};
+  process.on(signal, ignore);
+  process.nextTick(() => {
+    for (const listener of process.listeners(signal)) {
+      if (listener !== ignore) process.off(signal, listener);
+    }
+  });
+}
+
+if (process.env.npm_lifecycle_event) stopOnce();
 await import('./build.mjs');
 // The server runs in this process, so it gets signals directly and leaves nothing behind.
 await import('tsx');
