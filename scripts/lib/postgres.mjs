@@ -35,8 +35,8 @@ async function freePort() {
 
 /**
  * Starts a throwaway cluster on loopback. `url` signs in as the owner of an empty database, who
- * may create databases and roles but is no superuser, as on a hosted PostgreSQL. `settings` are
- * server settings, such as `{ shared_buffers: '1GB' }`. `stop` also deletes the data.
+ * has no other right; `administratorUrl` is for making more such databases. `settings` are server
+ * settings, such as `{ shared_buffers: '1GB' }`. `stop` also deletes the data.
  */
 export async function startPostgres(settings = {}) {
   const programs = programFolder();
@@ -75,18 +75,19 @@ export async function startPostgres(settings = {}) {
   process.on('exit', stop);
 
   chownSync(folder, user.uid, user.gid);
-  // The superuser gets no password and there is no local socket, so nobody can sign in as it.
   call('initdb', ['-U', 'postgres', '--auth-host=scram-sha-256', '-E', 'UTF8', '--no-sync']);
   call(
     'postgres',
     ['--single', '-c', 'exit_on_error=on', 'postgres'],
-    `CREATE ROLE marea LOGIN CREATEDB CREATEROLE PASSWORD '${password}'\n` +
+    `ALTER ROLE postgres PASSWORD '${password}'\n` +
+      `CREATE ROLE marea LOGIN PASSWORD '${password}'\n` +
       'CREATE DATABASE marea OWNER marea\n',
   );
   control('start');
 
   return {
     url: `postgres://marea:${password}@127.0.0.1:${port}/marea`,
+    administratorUrl: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     restart: () => void control('restart'),
     stop,
   };
