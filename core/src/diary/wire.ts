@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { errorSchema, idSchema, LIMITS, timestampSchema, type Page } from '../common';
+import { errorSchema, idSchema, LIMITS, pageSchema, timestampSchema, type Page } from '../common';
 import { FLOWS, MOODS } from './records';
 import {
   dayChangesSchema,
@@ -100,3 +100,16 @@ export interface ChangesPage<Item> extends Page<Item> {
   /** How many changes follow this page. Given while `more` is true. */
   remaining?: number;
 }
+
+export function changesPageSchema(item: z.ZodType): z.ZodType<ChangesPage<unknown>> {
+  return pageSchema(item).extend({ remaining: z.number().optional() });
+}
+
+const BAD_CURSOR = 'Use a cursor from an earlier reply.';
+
+export const changesQuerySchema = z.object({
+  cursor: z
+    .string(BAD_CURSOR)
+    .regex(/^\d{0,16}$/, BAD_CURSOR)
+    .optional(),
+});

@@ -1,0 +1,86 @@
+import {
+  closePeriodRecords,
+  DEFAULT_PROFILE,
+  earliestToday,
+  mergePeriods,
+  periodValue,
+  periodWriteSchema,
+  type PeriodRecord,
+  type PeriodReply,
+  type PeriodWrite,
+  type RejectedItem,
+  type WriteReply,
+} from '@marea/core';
+import { sql, type SQL } from 'drizzle-orm';
+import { sortOut } from './items';
+import { revise, type Owner, type Row } from './revisions';
+import { periods } from './tables';
+
+type PeriodRow = Row<typeof periods>;
+
+function usualLength({ id }: Owner): SQL {
+  return sql`coalesce(
+    (select period_length from profiles where user_id = ${id}),
+    ${DEFAULT_PROFILE.period_length}::int)`;
+}
+
+function asRecord(row: PeriodRow): PeriodRecord {
+  const { id, aliases, receipts } = row;
+  return { id, aliases, receipts, at: row.edit_time, value: periodValue(row, row.deleted) };
+}
+
+/** Applies the writes, then closes what had run its usual length everywhere on Earth at `asOf`. */
+function revisePeriods(owner: Owner, writes: PeriodWrite[], asOf: number): Promise<RejectedItem[]> {
+  return revise(owner, {
+    table: periods,
+    key: 'user_id, id',
+    where: sql`true`,
+    context: usualLength(owner),
+    decide(rows, periodLength: number) {
+      const now = Date.now();
+      const created = new Map(rows.map(row => [row.id, Date.parse(row.created_at)]));
+      const stored = rows.map(asRecord).sort((a, b) => created.get(a.id)! - created.get(b.id)!);
+      const { records, rejected } = mergePeriods(stored, writes, now);
+      const untouched = new Set(stored);
+      const changed = closePeriodRecords(records, periodLength, earliestToday(asOf))
+        .filter(record => !untouched.has(record))
+        .map(({ value, at, ...record }) => ({
+          ...record,
+          ...value,
+          user_id: owner.id,
+          edit_time: at,
+          created_at: new Date(created.get(record.id) ?? now).toISOString(),
+        }));
+      return { changed, result: rejected };
+    },
+  });
+}
+
+export async function savePeriods(owner: Owner, items: unknown[]): Promise<WriteReply> {
+  const { accepted, rejected } = sortOut(items, periodWriteSchema);
+  const writes = accepted.map(({ item, ...claim }) => ({
+    ...claim,
+    id: item.id,
+    value: periodValue(item, item.deleted),
+  }));
+  const clashing = await revisePeriods(owner, writes, Date.now());
+  return { rejected: [...rejected, ...clashing].sort((a, b) => a.index - b.index) };
+}
+
+/** Open periods close when they are next looked at, so no job has to visit every account. */
+export async function closeDuePeriods(owner: Owner, asOf: number): Promise<void> {
+  const due = await owner.db.execute(sql`
+    select 1 as due from periods
+    where user_id = ${owner.id} and end_date is null and not deleted
+      and start_date + ${usualLength(owner)} <= ${earliestToday(asOf)}::date
+    limit 1`);
+  if (due.rows.length > 0) await revisePeriods(owner, [], asOf);
+}
+
+export function periodReply(row: PeriodRow): PeriodReply {
+  return {
+    ...row,
+    edited_at: new Date(row.edit_time).toISOString(),
+    created_at: new Date(row.created_at).toISOString(),
+  };
+}
