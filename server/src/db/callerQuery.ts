@@ -3,6 +3,7 @@ import { ENTER_AS_CALLER, type Identity } from './database';
 
 /** The members of node-postgres's Query that its client calls, which its types leave out. */
 interface ProtocolQuery extends pg.Submittable {
+  requiresPreparation(): boolean;
   prepare(connection: pg.Connection): void;
   handleDataRow(message: unknown): void;
   handleCommandComplete(message: unknown, connection: pg.Connection): void;
@@ -27,7 +28,11 @@ class CallerQuery extends Query {
     values: unknown[],
     done: Done,
   ) {
-    super({ ...config, queryMode: 'extended' }, values, done);
+    super(config, values, done);
+  }
+
+  override requiresPreparation(): boolean {
+    return true;
   }
 
   override prepare(connection: pg.Connection): void {
@@ -47,8 +52,6 @@ class CallerQuery extends Query {
   }
 }
 
-const readyClients = new WeakSet<pg.ClientBase>();
-
 export function queryAsCaller(
   client: pg.ClientBase,
   identity: Identity,
@@ -56,14 +59,20 @@ export function queryAsCaller(
   values: unknown[],
 ): Promise<pg.QueryResult> {
   return new Promise((resolve, reject) => {
-    const done: Done = (error, result) => (error ? reject(error) : resolve(result));
-    client.query(new CallerQuery(identity, config, values, done));
+    client.query(
+      new CallerQuery(identity, config, values, (error, result) =>
+        error ? reject(error) : resolve(result),
+      ),
+    );
   });
 }
 
+const readyClients = new WeakSet<pg.ClientBase>();
+
+export const isReadyForCallers = (client: pg.ClientBase): boolean => readyClients.has(client);
+
 /** Once for each connection, before its first `queryAsCaller`. */
 export async function prepareForCallers(client: pg.ClientBase): Promise<void> {
-  if (readyClients.has(client)) return;
   await client.query(`prepare enter_as_caller (uuid, uuid) as ${ENTER_AS_CALLER}`);
   readyClients.add(client);
 }

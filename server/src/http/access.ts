@@ -60,13 +60,14 @@ export function bearerToken(request: FastifyRequest): string | undefined {
 export function guardRoutes(app: FastifyInstance): void {
   app.decorateRequest('caller', null as never);
 
-  app.addHook('onRequest', async request => {
+  app.addHook('onRequest', (request, _reply, done) => {
     const { access } = request.routeOptions.config;
-    if (access === 'public') return;
+    if (access === 'public') return done();
     const caller = Caller.fromToken(app.services, bearerToken(request));
-    if (!caller) throw signedOut();
+    if (!caller) return done(signedOut());
     request.caller = caller;
-    if (access && !access.includes(await caller.role())) throw forbidden();
+    if (!access) return done();
+    caller.role().then(role => done(access.includes(role) ? undefined : forbidden()), done);
   });
 
   // A route that ran no query as its caller still gives nothing to an ended sign-in.
