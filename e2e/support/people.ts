@@ -48,11 +48,7 @@ export class Person {
 export async function newMember(url, { days = [], periods = [], profile = {} } = {}) {
   const person = new Person(url);
   await person.authenticate('/auth/signup');
-  await person.call('PUT', '/profile', {
-    display_name: 'Sample',
-    edited_at: '2020-01-01T00:00:00Z',
-    ...profile,
-  });
+  await person.write('/profile', [{ display_name: 'Sample', ...profile }]);
   await person.write('/day-logs', days);
   await person.write(
     '/periods',
