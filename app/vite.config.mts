@@ -29,8 +29,8 @@ export default defineConfig({
         name: APP_NAME,
         short_name: APP_NAME,
         description: undefined,
-        theme_color: undefined,
-        background_color: undefined,
+        theme_color: '#A64368',
+        background_color: '#FAF7F9',
         icons: [192, 512].map(px => ({
           src: `icon-${px}.png`,
           sizes: `${px}x${px}`,
