@@ -52,7 +52,7 @@ it('asks for permission only when she switches reminders on', async () => {
   expect(saved.profile().reminders_enabled).toBe(true);
   expect(phone.times('period')).toEqual([new Date('2026-05-22T09:00')]);
   expect(phone.times('mood')).toEqual([]);
-  expect(screen.getByText('Next on Fri 22 May at 09:00')).toBeTruthy();
+  expect(screen.getByText('Two days ahead: Fri 22 May, 09:00')).toBeTruthy();
 
   await press(/Send me reminders/);
   expect(phone.held.size).toBe(0);
