@@ -157,18 +157,29 @@ export function mergePeriods(
     const refusal = write.value.deleted ? null : checkPeriod(write.value, [], today);
     if (refusal) refusals.set(write, refusal);
   }
-  for (let round = 1; ; round++) {
-    const remaining = writes.filter(write => !refusals.has(write));
+  const overlapping = new Set<PeriodWrite>();
+  let records = [...stored];
+  for (let round = 1; round <= MAX_ROUNDS; round++) {
+    const remaining = writes.filter(write => !refusals.has(write) && !overlapping.has(write));
     const attempt = new Attempt(stored, remaining, now);
     const overlaps = attempt.overlaps(today);
-    const [anyOverlap] = overlaps.values();
-    if (!anyOverlap) {
-      const rejected = [...refusals].map(([{ index }, refusal]) => ({ index, ...refusal }));
-      return { records: [...attempt.records.values()], rejected };
+    if (overlaps.size === 0) {
+      records = [...attempt.records.values()];
+      break;
     }
-    if (round === MAX_ROUNDS) for (const write of remaining) refusals.set(write, anyOverlap);
-    for (const [write, refusal] of overlaps) refusals.set(write, refusal);
+    for (const write of round < MAX_ROUNDS ? overlaps.keys() : remaining) overlapping.add(write);
   }
+  // An item may have met only dates that were then refused themselves, so each tries again alone.
+  for (const write of overlapping) {
+    const attempt = new Attempt(records, [write], now);
+    const [refusal] = attempt.overlaps(today).values();
+    if (refusal) refusals.set(write, refusal);
+    else records = [...attempt.records.values()];
+  }
+  return {
+    records,
+    rejected: [...refusals].map(([{ index }, refusal]) => ({ index, ...refusal })),
+  };
 }
 
 /** Gives assumed ends to the periods that have run their usual length, keeping their edit times. */

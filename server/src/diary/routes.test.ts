@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { addDays, latestToday } from '@marea/core';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../testing';
@@ -129,6 +130,7 @@ describe('cursors', () => {
     const done = Promise.all(writes.map(w => put('day-logs', w))).finally(() => (writing = false));
     const seen = new Map();
     for (let cursor, last = false; !last;) {
+      await setImmediate();
       last = !writing;
       const changes = await page('day-logs', cursor);
       for (const day of changes.items) seen.set(day.date, [day.mood, day.note]);
