@@ -7,7 +7,7 @@ export type WeekStart = 'region' | keyof typeof WEEKDAYS;
 
 /** From the Unicode CLDR's week data, as Hermes has no `Intl.Locale`. */
 const SUNDAY_REGIONS =
-  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW';
+  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW';
 const SATURDAY_REGIONS = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY';
 
 export function useWeekStart(): [WeekStart, (weekStart: WeekStart) => Promise<void>] {
