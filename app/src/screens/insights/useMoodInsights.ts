@@ -13,13 +13,12 @@ import {
   type PartMood,
   shownTags,
   type Tag,
-  type TagCatalogue,
-  tagCatalogue,
   type TagCount,
   type TrendDay,
   trendReadsFrom,
 } from '@marea/core';
-import { type Loading, useDays, usePeriods, useTagRecords } from '@hooks/diary';
+import { type Loading, useDays, usePeriods } from '@hooks/diary';
+import { useTagCatalogue } from '@hooks/tags';
 
 export interface ChartDay extends TrendDay {
   tags: Tag[];
@@ -42,16 +41,11 @@ function useWhileFocused<Value>(value: Value): Value {
   return focused ? value : held;
 }
 
-function useCatalogue(): TagCatalogue {
-  const records = useTagRecords();
-  return useMemo(() => tagCatalogue(records), [records]);
-}
-
 /** The 30 days ending on `last`. It reads two months, however long her history is. */
 export function useTrend(last: CalendarDate, today: CalendarDate): Loading & { trend: Trend } {
   const { days: logs, ...loading } = useWhileFocused(useDays(trendReadsFrom(last), last));
   const periods = usePeriods();
-  const catalogue = useCatalogue();
+  const catalogue = useTagCatalogue();
 
   const trend = useMemo(() => {
     const figures = moodTrend(logs, last);
@@ -82,7 +76,7 @@ interface Year {
 export function useYear(today: CalendarDate): Loading & Year {
   const { days, ...loading } = useWhileFocused(useDays(addDays(today, 1 - ANALYSED_DAYS), today));
   const periods = useWhileFocused(usePeriods());
-  const catalogue = useCatalogue();
+  const catalogue = useTagCatalogue();
 
   const year = useMemo(() => {
     // A built-in feeling stays out of the patterns under whatever name she has given it.
