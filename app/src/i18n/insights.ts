@@ -34,7 +34,7 @@ export const trendText = {
     average === null
       ? `Mood chart, ${span}: no moods logged.`
       : `Mood chart, ${span}: ${days(logged)} logged, average ${score(average)} out of 5.`,
-  emptyLatest: 'No moods in the last 30 days',
+  emptyLatest: 'No moods to show yet',
   emptyLatestBody: 'Log one and your trend begins.',
   emptyPast: 'No moods in these 30 days',
   emptyPastBody: 'Choose a day to fill it in.',
@@ -42,7 +42,7 @@ export const trendText = {
   arrivingBody: 'Stay online and your moods will appear here.',
   mood: 'Mood',
   average: '7-day average',
-  averageNeeds: `A 7-day average appears with ${LEAST_FOR_AVERAGE} moods in a week.`,
+  averageNeeds: `An average needs ${LEAST_FOR_AVERAGE} moods in a week`,
   period: 'Period',
   lightUp: 'Light up a tag',
   tagChip: (name: string, count: number): string => `${name} · ${count}`,

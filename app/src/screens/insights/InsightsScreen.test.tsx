@@ -39,7 +39,7 @@ beforeEach(() => {
 
 test('with no mood, no line is drawn and it says what is needed', async () => {
   await open({ days: [{ date: ago(1), note: 'sample note' }] });
-  expect(screen.getByText('No moods in the last 30 days')).toBeTruthy();
+  expect(screen.getByText('No moods to show yet')).toBeTruthy();
   expect(screen.UNSAFE_queryByType(LineChart)).toBeNull();
   expect(screen.getByText(/Log your mood on 20 more days/)).toBeTruthy();
   press('Log today');
