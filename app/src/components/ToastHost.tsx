@@ -3,11 +3,9 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@i18n/common';
 import { showFailure, useOverlays } from '@store/overlays';
-import { column, radius, space, themedStyles } from '@theme/index';
+import { column, radius, size, space, themedStyles } from '@theme/index';
 import { IconButton, Tappable, Text } from './ui';
 
-/** Clears the tab bar and a screen's footer. */
-const LIFT = 80;
 const SHORT_MS = 3_500;
 const LONG_MS = 8_000;
 
@@ -15,6 +13,7 @@ const dismiss = (): void => useOverlays.setState({ toast: null });
 
 export function ToastHost(): ReactElement | null {
   const toast = useOverlays(state => state.toast);
+  const lift = useOverlays(state => Math.max(state.footerTop, size.tabBar)) + space.md;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -31,7 +30,7 @@ export function ToastHost(): ReactElement | null {
     toast.undo?.().catch(showFailure);
   };
   return (
-    <View pointerEvents="box-none" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
+    <View pointerEvents="box-none" style={[styles.host, { bottom: insets.bottom + lift }]}>
       <View style={styles.toast}>
         <Text role={toast.failed ? 'alert' : 'status'} color="onToast" style={styles.message}>
           {toast.message}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@components/ui';
 import { tabs } from '@i18n/common';
-import { column, radius, space, themedStyles } from '@theme/index';
+import { column, radius, size, space, themedStyles } from '@theme/index';
 import type { TabRoutes } from './routes';
 
 const KEYS = {
@@ -67,7 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = themedStyles(colors => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  tabs: { ...column, flexDirection: 'row', height: 64 },
+  tabs: { ...column, flexDirection: 'row', height: size.tabBar },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs / 2 },
   log: {
     width: 52,

@@ -20,9 +20,11 @@ interface Overlays {
   toast: Toast | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   emergency: boolean;
+  /** How far above the safe area the open screen's footer reaches. */
+  footerTop: number;
 }
 
-const NONE: Overlays = { toast: null, question: null, emergency: false };
+const NONE: Overlays = { toast: null, question: null, emergency: false, footerTop: 0 };
 
 /** What floats above every screen. */
 export const useOverlays = create<Overlays>(() => NONE);

@@ -3,7 +3,7 @@ export type Space = keyof typeof space;
 
 export const radius = { control: 10, card: 14, sheet: 20, header: 24, round: 999 } as const;
 
-export const size = { target: 44, button: 48, content: 640 } as const;
+export const size = { target: 44, button: 48, tabBar: 64, content: 640 } as const;
 
 /** Each weight is a family of its own, so `fontWeight` is never set. */
 export const font = {

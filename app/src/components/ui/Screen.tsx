@@ -9,6 +9,7 @@ import { column, space, themedStyles } from '@theme/index';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 
 interface ScreenProps {
@@ -79,11 +80,7 @@ export function Screen(props: ScreenProps): ReactElement {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!!footer && (
-          <View style={styles.footer}>
-            <View style={styles.footerContent}>{footer}</View>
-          </View>
-        )}
+        {!!footer && <ScreenFooter aboveTabs={isTab}>{footer}</ScreenFooter>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -105,11 +102,4 @@ const useStyles = themedStyles(colors => ({
   header: { ...column, minHeight: 56, paddingLeft: space.lg, paddingRight: space.sm },
   headerWithBack: { paddingLeft: space.xs },
   pinned: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  footerContent: {
-    ...column,
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
 }));
