@@ -1,0 +1,70 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useOverlays } from '@store/overlays';
+import { renderWithDiary, seededDiary } from '../../../testing/diary';
+import { DayEditor } from './components/DayEditor';
+
+const DATE = '2026-05-12';
+const onDone = jest.fn();
+const editor = (date = DATE) => <DayEditor date={date} onStep={() => {}} onDone={onDone} />;
+const open = (seed = {}, ports?, date?) =>
+  renderWithDiary(editor(date), seed, { wrapper: NavigationContainer, ports });
+const type = text => act(async () => fireEvent.changeText(screen.getByLabelText('Note'), text));
+const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(() => onDone.mockClear());
+
+it('stores no mood for a day with only a note', async () => {
+  const { saved } = await open();
+  await type('Just words');
+  await press('Save');
+  expect(saved.days()).toMatchObject([{ date: DATE, note: 'Just words', mood: null, flow: null }]);
+});
+
+it('leaves a saved note intact when she leaves before the day has loaded', async () => {
+  const { ports } = await seededDiary({ days: [{ date: DATE, note: 'Keep me' }] });
+  const { wrapper } = await seededDiary({}, ports);
+  const view = render(<NavigationContainer>{editor()}</NavigationContainer>, { wrapper });
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  view.unmount();
+  await open({}, ports);
+  expect(screen.getByLabelText('Note').props.value).toBe('Keep me');
+});
+
+it('brings a draft back after the app was killed, without having saved it', async () => {
+  const { ports, unmount } = await open();
+  await type('Half a thou');
+  unmount();
+  const { saved } = await open({}, ports);
+  expect(screen.getByLabelText('Note').props.value).toBe('Half a thou');
+  expect(saved.days()).toEqual([]);
+});
+
+it('reports a failed write, stays open and keeps what she typed', async () => {
+  const { ports, saved } = await open();
+  jest.spyOn(ports.storage, 'setMany').mockRejectedValue(new Error('disk full'));
+  await type('Precious');
+  await press('Save');
+  expect(useOverlays.getState().toast).toMatchObject({
+    failed: true,
+    message: expect.stringMatching(/could not be saved/),
+  });
+  expect(screen.getByLabelText('Note').props.value).toBe('Precious');
+  expect(saved.days()).toEqual([]);
+  expect(onDone).not.toHaveBeenCalled();
+});
+
+it('refuses a note past the limit without cutting it', async () => {
+  const { saved } = await open();
+  await type('x'.repeat(10_001));
+  await press('Save');
+  expect(screen.getByText('A note can have at most 10,000 characters.')).toBeTruthy();
+  expect(screen.getByLabelText('Note').props.value).toHaveLength(10_001);
+  expect(saved.days()).toEqual([]);
+});
+
+it('takes no log for a future day', async () => {
+  await open({}, undefined, '2999-01-01');
+  expect(screen.getByText('This day hasn’t come yet')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
