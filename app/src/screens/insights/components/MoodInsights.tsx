@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, startTransition, useEffect, useState } from 'react';
 import { addDays, type CalendarDate, TREND_DAYS } from '@marea/core';
 import { ErrorBoundary, ErrorState, ListRow, RowGroup, Skeleton } from '@components/ui';
 import { useToday } from '@hooks/useToday';
@@ -17,7 +17,8 @@ function useAfterFrame(ready: boolean): boolean {
     if (!ready) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setDrawn(true));
+      // The chart draws its lines in a second render, which a transition lets go first.
+      timer = setTimeout(() => startTransition(() => setDrawn(true)));
     });
     return () => {
       cancelAnimationFrame(frame);
