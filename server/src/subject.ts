@@ -1,3 +1,4 @@
+import type { AccountExport } from '@marea/core';
 import type { SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger } from 'fastify';
@@ -52,6 +53,8 @@ export interface Subject {
   routes: Routes[];
   tables: TableRule[];
   jobs?: Job[];
+  /** Rewrites this subject's exported rows where what is stored is not what she sees. */
+  finishExport?(everything: AccountExport): void;
   /** In the transaction in which she asks for deletion: free what others are waiting for. */
   onAccountClosed?(tx: Db, accountId: string): Promise<void>;
   /** In the transaction that erases her, before the cascade: remove what it would not reach. */

@@ -28,6 +28,7 @@ export function exportAccount(
           .from(rule.table)
           .where(hers);
       }
+      for (const subject of subjects) subject.finishExport?.(everything);
       return everything;
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

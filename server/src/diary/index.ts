@@ -1,5 +1,6 @@
 import { and, eq, not } from 'drizzle-orm';
 import type { Subject } from '../subject';
+import { finishDiaryExport } from './export';
 import { routes } from './routes';
 import { dayLogs, diaryWrites, periods, profiles, tags } from './tables';
 
@@ -8,6 +9,7 @@ const SYNC_COLUMNS = ['revision', 'receipts', 'times', 'edit_time', 'aliases', '
 export const diary: Subject = {
   name: 'diary',
   routes: [routes],
+  finishExport: finishDiaryExport,
   tables: [
     { table: profiles, hers: id => eq(profiles.user_id, id), omit: SYNC_COLUMNS },
     { table: dayLogs, hers: id => eq(dayLogs.user_id, id), omit: SYNC_COLUMNS },

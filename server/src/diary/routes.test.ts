@@ -234,6 +234,24 @@ test('the profile takes only its own fields, within their ranges', async () => {
   ]);
 });
 
+test('the export names tags as she now does, and leaves out what she deleted', async () => {
+  const edited_at = time(1);
+  await put(
+    'day-logs',
+    { date: DAY, mood_tags: ['gym', 'run', 'old'], edited_at },
+    { date: '2025-03-02', deleted: true, edited_at },
+  );
+  await put(
+    'tags',
+    { tag: 'gym', name: 'run', edited_at },
+    { tag: 'old', deleted: true, edited_at },
+  );
+  await put('periods', { id: randomUUID(), start_date: DAY, deleted: true, edited_at });
+  const { body } = await her.get('/account/export');
+  expect(body).toMatchObject({ day_logs: [{ date: DAY, mood_tags: ['run'] }], periods: [] });
+  expect(body.day_logs[0]).not.toHaveProperty('receipts');
+});
+
 test('the database itself shows an admin none of her diary', async () => {
   await put('day-logs', { date: DAY, mood: 1, edited_at: time(1) });
   await put('periods', { id: randomUUID(), start_date: DAY, edited_at: time(1) });
