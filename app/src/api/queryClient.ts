@@ -1,8 +1,10 @@
+import { credentials } from '@platform/credentials';
 import { useConnection } from '@store/connection';
 import { useSession } from '@store/session';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { isTemporary, statusOf } from './errors';
+import { queryKeys } from './queryKeys';
 
 /**
  * Nothing is paused while offline. A query fails, so that its screen can say why, and is fetched
@@ -25,6 +27,11 @@ export const queryClient = new QueryClient({
 useSession.subscribe((session, before) => {
   if (session.account?.id !== before.account?.id) queryClient.clear();
 });
+
+// A link opened in another tab may have confirmed her address.
+credentials.onAnnouncement(
+  () => void queryClient.invalidateQueries({ queryKey: queryKeys.account }),
+);
 
 onlineManager.setEventListener(setOnline =>
   useConnection.subscribe(({ online }) => setOnline(online)),

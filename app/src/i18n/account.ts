@@ -135,6 +135,7 @@ export const exportText = {
   jsonBody: 'Your account and every record of yours, with changes that are still waiting to sync.',
   json: 'Export JSON',
   offline: 'You’re offline. The CSV still works.',
+  incomplete: 'Your diary is still being fetched to this device. Stay connected, then try again.',
   care: 'These files are not encrypted. Anyone who has one can read it.',
 };
 

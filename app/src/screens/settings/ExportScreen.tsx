@@ -1,6 +1,7 @@
 import { fetchExport } from '@api/services/account';
 import { Button, Card, ErrorState, Notice, Screen, Skeleton, Text } from '@components/ui';
-import { useAllDays, usePeriods, useProfile, useTagRecords } from '@hooks/diary';
+import { DiaryError } from '@diary/errors';
+import { useAllDays, usePeriods, useProfile, useSyncStatus, useTagRecords } from '@hooks/diary';
 import { useToday } from '@hooks/useToday';
 import { exportText } from '@i18n/account';
 import { APP_NAME, type DayLog, dayLogsCsv, exportedDays } from '@marea/core';
@@ -35,9 +36,12 @@ function ExportCard({ title, body, label, makeFile }: ExportCardProps): ReactEle
 
 function Exports({ days }: { days: DayLog[] }): ReactElement {
   const [tags, periods, profile] = [useTagRecords(), usePeriods(), useProfile()];
+  const { complete } = useSyncStatus();
   const name = `${APP_NAME.toLowerCase()}-${useToday()}`;
 
   async function csv(): Promise<TextFile> {
+    // A file with days missing would pass for her whole diary.
+    if (!complete) throw new DiaryError({ code: 'incomplete', message: exportText.incomplete });
     return { name: `${name}.csv`, type: 'text/csv', text: dayLogsCsv(days, tags) };
   }
 
