@@ -1,5 +1,10 @@
 import { account } from './account';
 import { diary } from './diary';
+import { content } from './content';
+import { assistant } from './assistant';
+import { requests } from './requests';
+import { chat } from './chat';
+import { booking } from './booking';
 import type { Subject } from './subject';
 import { system } from './system';
 
@@ -8,4 +13,11 @@ export const subjects: Subject[] = [
   account,
   // Her own records.
   diary,
+  // Care.
+  booking,
+  chat,
+  requests,
+  // Guidance.
+  assistant,
+  content,
 ];

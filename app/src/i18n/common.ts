@@ -42,6 +42,7 @@ export const common = {
   undo: 'Undo',
   retry: 'Try again',
   loading: 'Loading',
+  showMore: 'Show more',
   choose: 'Choose',
   clear: (label: string): string => `Clear ${label}`,
   more: (label: string): string => `Increase ${label}`,

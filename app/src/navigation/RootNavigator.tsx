@@ -16,6 +16,11 @@ import type { RouteList, Screens } from './routes';
 import { screenLayout } from './screenLayout';
 import { accountScreens } from './stacks/account';
 import { cycleScreens } from './stacks/cycle';
+import { contentScreens } from './stacks/content';
+import { assistantScreens } from './stacks/assistant';
+import { requestsScreens } from './stacks/requests';
+import { chatScreens } from './stacks/chat';
+import { bookingScreens } from './stacks/booking';
 import { insightsScreens } from './stacks/insights';
 import { moodScreens } from './stacks/mood';
 
@@ -49,7 +54,18 @@ function useSignedInScreens(): Screens {
   const [skipped] = usePreference(SKIPPED_FIRST_SYNC, false);
   if (!fetched && !skipped) return { FirstSync: FirstSyncScreen };
   if (!onboarded) return { Onboarding: OnboardingScreen };
-  return { Tabs: MainTabs, ...moodScreens, ...cycleScreens, ...insightsScreens, ...accountScreens };
+  return {
+    Tabs: MainTabs,
+    ...moodScreens,
+    ...cycleScreens,
+    ...insightsScreens,
+    ...accountScreens,
+    ...contentScreens,
+    ...assistantScreens,
+    ...requestsScreens,
+    ...chatScreens,
+    ...bookingScreens,
+  };
 }
 
 function SignedIn(): ReactElement {

@@ -10,7 +10,7 @@ export type TabRoutes = {
   Care: undefined;
 };
 
-/** Every route and its parameters. Each file in `stacks/` adds its own by declaration merging. */
+/** The routes that areas share, and their parameters. A file in `stacks/` adds its area's own. */
 export interface Routes {
   Welcome: undefined;
   FirstSync: undefined;
@@ -20,6 +20,18 @@ export interface Routes {
   History: undefined;
   Tags: undefined;
   Settings: undefined;
+  Directory: { specialty?: string } | undefined;
+  Appointments: undefined;
+  ProfessionalForm: undefined;
+  Messages: undefined;
+  Conversation: { professionalId: string } | { conversationId: string };
+  Nutrition: undefined;
+  PsychologicalSupport: undefined;
+  Assistant: undefined;
+  Library: undefined;
+  Reels: undefined;
+  ProfessionalConsole: undefined;
+  AdminConsole: undefined;
 }
 
 export type RouteList = { [Name in keyof Routes]: Routes[Name] };

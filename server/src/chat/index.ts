@@ -1,0 +1,3 @@
+import type { Subject } from '../subject';
+
+export const chat: Subject = { name: 'chat', routes: [], tables: [] };
