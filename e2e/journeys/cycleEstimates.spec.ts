@@ -13,6 +13,7 @@ test('acceptance check 1: a new account has no estimates', async ({ page, server
   await expect(page.getByRole('button', { name: /\(estimate\)/ })).toHaveCount(0);
   await checkScreen(page, 'cycle-calendar-empty');
   await openTab(page, 'Insights');
+  await page.getByRole('radio', { name: 'Cycle' }).click();
   await expect(text(page, 'No full cycle yet')).toBeVisible();
 });
 
@@ -126,6 +127,7 @@ test('a doubled cycle is not counted, and offers a missed period', async ({ page
     days,
   });
   await openTab(page, 'Insights');
+  await page.getByRole('radio', { name: 'Cycle' }).click();
   await expect(page.getByRole('img', { name: /56 days, not counted/ })).toBeVisible();
   await expect(text(page, 'Average of 5 counted cycles')).toBeVisible();
   await text(page, 'Usual period length').scrollIntoViewIfNeeded();

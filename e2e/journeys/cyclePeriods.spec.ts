@@ -89,6 +89,7 @@ test('flow near a period offers to extend it, and waits for her', async ({ page,
   await day(page, '17 October 2026').click();
   await page.getByRole('radio', { name: 'Light' }).click();
   await expect(text(page, 'just outside your period of 13–14 Oct')).toBeVisible();
+  await button(page, 'Extend that period').scrollIntoViewIfNeeded();
   await checkScreen(page, 'cycle-flow-offer');
   await expectSynced(member, [october]);
 

@@ -31,6 +31,12 @@ describe('status', () => {
   });
 });
 
+it('takes a period as open until the end that another clock assumed has passed', () => {
+  const periods = [period('2026-07-09', '2026-07-13', true)];
+  expect(on('2026-07-12', periods).current.end_date).toBeNull();
+  expect(on('2026-07-14', periods).periods).toEqual(periods);
+});
+
 describe('calendar marks', () => {
   const periods = history('2026-03-01', [28, 28]);
   const datesWith = (marks, has) =>

@@ -62,9 +62,17 @@ function mayEndToday(period: PeriodDates, today: CalendarDate): boolean {
   return daysBetween(period.end_date ?? today, today) <= DAYS_TO_CORRECT_END;
 }
 
+/** A device whose day is ahead of hers may have closed a period that is still open here. */
+function reopenedIfEarly<P extends PeriodDates>(period: P, today: CalendarDate): P {
+  const early = period.end_assumed && period.end_date && period.end_date >= today;
+  return early ? { ...period, end_date: null, end_assumed: false } : period;
+}
+
 export function cycleOutlook<P extends PeriodDates>(input: OutlookInput<P>): CycleOutlook<P> {
   const { profile, today } = input;
-  const periods = closeOpenPeriods(input.periods, profile.period_length, today);
+  const periods = closeOpenPeriods(input.periods, profile.period_length, today).map(period =>
+    reopenedIfEarly(period, today),
+  );
   const latest = periods[periods.length - 1];
   const estimate = profile.estimates_paused ? null : estimateCycle(input);
   const current = latest && (latest.end_date ?? today) >= today ? latest : null;

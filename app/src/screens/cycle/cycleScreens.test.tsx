@@ -49,7 +49,7 @@ test('a fertile window that has gone by says so, and a mood moves no estimate', 
   const { actions } = await open(<EstimatesCard />, { periods });
   await act(() => actions.saveDay('2026-05-19', { mood: 1 }));
   expect(screen.getByText('Sun 24 May')).toBeTruthy();
-  expect(screen.getByText('Passed. The next is around 2–8 Jun')).toBeTruthy();
+  expect(screen.getByText('Past estimate. The next is 2–8 Jun')).toBeTruthy();
 });
 
 test('a failed "Started today" is shown and changes nothing', async () => {

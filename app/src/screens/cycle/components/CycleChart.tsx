@@ -23,6 +23,9 @@ export function CycleChart({ cycles, average }: CycleChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const slot = width / cycles.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.6);
+  // Centres each bar over its label. The chart's own `initialSpacing` does not.
+  const inset = (slot - barWidth) / 2;
+  const plotWidth = width - 2 * inset;
   const heights = cycles.map(cycle => Math.min(cycle.length, TALLEST_DAYS));
   const bars = cycles.map((cycle, index) => ({
     value: heights[index],
@@ -41,16 +44,16 @@ export function CycleChart({ cycles, average }: CycleChartProps): ReactElement {
         )}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
-        <View style={styles.plot}>
+        <View style={[styles.plot, { marginHorizontal: inset }]}>
           {width > 0 && (
             <BarChart
               data={bars}
-              width={width}
+              width={plotWidth}
               height={HEIGHT}
               maxValue={Math.max(...heights, average ?? 0)}
               barWidth={barWidth}
               spacing={slot - barWidth}
-              initialSpacing={(slot - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={6}
               barBorderTopRightRadius={6}
@@ -69,7 +72,7 @@ export function CycleChart({ cycles, average }: CycleChartProps): ReactElement {
                 thickness: 1.5,
                 dashWidth: 5,
                 dashGap: 4,
-                width,
+                width: plotWidth,
               }}
             />
           )}

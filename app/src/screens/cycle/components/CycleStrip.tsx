@@ -35,7 +35,7 @@ const useStyles = themedStyles(colors => ({
   tick: { width: '70%', maxWidth: 10, height: 12, borderRadius: radius.round },
   plain: { backgroundColor: colors.border },
   logged: { backgroundColor: colors.period },
-  predicted: { borderWidth: 1, borderColor: colors.period, backgroundColor: colors.periodWash },
+  predicted: { backgroundColor: `${colors.period}66` },
   fertile: { backgroundColor: colors.fertile },
   ovulation: { backgroundColor: colors.ovulation },
   today: { width: '100%', maxWidth: 12, height: 28, borderWidth: 2, borderColor: colors.text },

@@ -55,7 +55,7 @@ function Basis({
   return (
     <Notice tone="premenstrual" message={estimates.fallback(estimate.averageCycleLength)}>
       <Button
-        variant="secondary"
+        variant="plain"
         label={estimates.changeLength}
         onPress={() => navigation.navigate('CycleSettings')}
       />
@@ -70,7 +70,8 @@ export function EstimateRows({ outlook }: { outlook: CycleOutlook }): ReactEleme
   const { nextPeriod, fertileStart, fertileEnd, ovulation, daysLate } = estimate;
   const following = cyclesAhead(outlook)[1];
   const timing = (first: string, last: string, next?: string): string | undefined => {
-    if (last < today) return next ? estimates.thenNext(next) : estimates.passed;
+    // A late period often means late ovulation, so nothing may suggest that it is over.
+    if (last < today) return next ? estimates.thenNext(next) : estimates.maybeLater;
     if (first > today) return undefined;
     return first === last ? estimates.today : estimates.now;
   };
