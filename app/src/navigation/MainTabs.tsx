@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { CalendarScreen } from '@screens/calendar/CalendarScreen';
+import { CareScreen } from '@screens/care/CareScreen';
 import { HomeScreen } from '@screens/home/HomeScreen';
 import { InsightsScreen } from '@screens/insights/InsightsScreen';
 import { LogTabScreen } from '@screens/log/LogTabScreen';
@@ -23,6 +24,7 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen name="Log" component={LogTabScreen} />
       <Tabs.Screen name="Insights" component={InsightsScreen} />
+      <Tabs.Screen name="Care" component={CareScreen} />
     </Tabs.Navigator>
   );
 }

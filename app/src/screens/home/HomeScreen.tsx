@@ -2,9 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ErrorBoundary, listContent, OfflineBanner, Text } from '@components/ui';
+import { ErrorBoundary, listContent, OfflineBanner, RowGroup, Text } from '@components/ui';
 import { useToday } from '@hooks/useToday';
 import { common } from '@i18n/common';
+import { DestinationRow } from '@screens/care/DestinationRow';
 import { EstimatesCard } from '@screens/cycle/components/EstimatesCard';
 import { DraftRow } from '@screens/log/components/DraftRow';
 import { MissingAddressNotice } from '@screens/settings/MissingAddressNotice';
@@ -37,6 +38,11 @@ export function HomeScreen(): ReactElement {
             <EstimatesCard />
           </ErrorBoundary>
           <MissedYesterday key={today} today={today} />
+          <RowGroup>
+            <DestinationRow to="Assistant" />
+            <DestinationRow to="Nutrition" />
+            <DestinationRow to="PsychologicalSupport" />
+          </RowGroup>
           <SyncNote />
           <Text variant="caption" color="quiet" centred>
             {common.disclaimer}

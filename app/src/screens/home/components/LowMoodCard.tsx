@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays, type CalendarDate, hasLowMoodRun } from '@marea/core';
@@ -11,6 +12,7 @@ import { space } from '@theme/index';
 const QUIET_DAYS = 14;
 
 export function LowMoodCard({ today }: { today: CalendarDate }): ReactElement | null {
+  const navigation = useNavigation();
   const { days } = useDays(addDays(today, -6), today);
   const [quietUntil, setQuietUntil] = usePreference<CalendarDate>('low-mood-quiet-until', '');
   if (today < quietUntil || !hasLowMoodRun(days, today)) return null;
@@ -31,6 +33,12 @@ export function LowMoodCard({ today }: { today: CalendarDate }): ReactElement | 
     >
       <Text>{lowMood.body}</Text>
       <Row wrap>
+        <Button
+          fill
+          variant="secondary"
+          label={lowMood.support}
+          onPress={() => navigation.navigate('PsychologicalSupport')}
+        />
         <Button fill variant="plainDanger" label={lowMood.urgent} onPress={showEmergency} />
       </Row>
     </Card>

@@ -1,0 +1,37 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { Chip, ChipGroup, ErrorBoundary, Screen } from '@components/ui';
+import { consoles } from '@i18n/care';
+
+export type Panel = [label: string, content: ComponentType];
+
+interface ConsoleProps {
+  title: string;
+  panels: readonly [Panel, ...Panel[]];
+}
+
+/** A screen of tabs. They wrap, so that none is hidden off the edge. */
+export function Console({ title, panels }: ConsoleProps): ReactElement {
+  const [[open, Content], setPanel] = useState(panels[0]);
+  const tabs = (
+    <ChipGroup role="tablist">
+      {panels.map(panel => (
+        <Chip
+          key={panel[0]}
+          role="tab"
+          label={panel[0]}
+          selected={panel[0] === open}
+          aria-checked={undefined}
+          aria-selected={panel[0] === open}
+          onPress={() => setPanel(panel)}
+        />
+      ))}
+    </ChipGroup>
+  );
+  return (
+    <Screen title={title} pinned={tabs} scroll={false} offlineMessage={consoles.offline}>
+      <ErrorBoundary key={open}>
+        <Content />
+      </ErrorBoundary>
+    </Screen>
+  );
+}
