@@ -5,7 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { newAddress, PASSWORD, runCli } from '../testing';
+import { claimsOf, newAddress, PASSWORD, runCli } from '../testing';
 
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'marea-cli-'));
 const running: ReturnType<typeof runCli>[] = [];
@@ -46,6 +46,23 @@ test('refuses a folder that another server holds, even a suspended one', async (
     output: expect.stringMatching(/^The data folder .* is locked: .*\n$/),
   });
   expect((await fetch(`${url}/health`)).status).toBe(200);
+});
+
+test('makes an admin who can sign in with the printed password, but not while a server runs', async () => {
+  const email = newAddress();
+  const made = await runCli({ DATA_DIR }, 'admin', ` ${email.toUpperCase()} `).ended;
+  const password = made.output.match(/only this once: (\S+)/)![1];
+
+  const reply = await fetch(`${await start().url()}/auth/login`, {
+    method: 'POST',
+    headers,
+    body: JSON.stringify({ email, password }),
+  });
+  expect(claimsOf(await reply.json()).role).toBe('admin');
+  expect(await runCli({ DATA_DIR }, 'admin', newAddress()).ended).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^The data folder .* is locked: .*\n$/),
+  });
 });
 
 test('names a busy port', async () => {

@@ -1,6 +1,7 @@
 import { APP_NAME } from '@marea/core';
 import { Command } from 'commander';
 import manifest from '../package.json';
+import { admin } from './commands/admin';
 import { serve } from './commands/serve';
 import { SetupError } from './errors';
 import { describeError } from './http/logging';
@@ -19,6 +20,12 @@ program
   .command('serve', { isDefault: true })
   .description('serve the API and the browser app')
   .action(async () => void (await serve(readSettings(process.env))));
+
+program
+  .command('admin')
+  .description('make an admin; a new account takes ADMIN_PASSWORD, or gets a random password')
+  .argument('<email>')
+  .action((email: string) => admin(email, process.env));
 
 try {
   await program.parseAsync();

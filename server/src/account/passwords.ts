@@ -7,6 +7,9 @@ import { randomToken } from './secrets';
 /** Argon2id is the library's default. Keyboards differ in how they encode an accent. */
 export const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
 
+export const isPasswordOf = (storedHash: string, password: string): Promise<boolean> =>
+  verify(storedHash, password.normalize('NFKC'));
+
 let decoyHash: Promise<string> | undefined;
 
 const lastInLine = new Map<string, Promise<unknown>>();
@@ -33,7 +36,7 @@ export function passwordMatches(
   return inTurn(who, async () => {
     await countAttempt(services, PASSWORD_TRIES, who);
     const against = storedHash ?? (await (decoyHash ??= hashPassword(randomToken())));
-    const matches = await verify(against, password.normalize('NFKC'));
+    const matches = await isPasswordOf(against, password);
     if (matches) await forgetAttempts(services, PASSWORD_TRIES, who);
     return matches;
   });
