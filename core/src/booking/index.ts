@@ -1,1 +1,5 @@
-export {};
+export * from './appointments';
+export * from './professionals';
+export * from './search';
+export * from './slots';
+export * from './states';

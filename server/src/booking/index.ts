@@ -1,3 +1,29 @@
+import { appointmentAt, type Appointment } from '@marea/core';
+import { eq, sql } from 'drizzle-orm';
 import type { Subject } from '../subject';
+import { leaveBooking } from './closing';
+import { appointments, professionals, slots } from './tables';
 
-export const booking: Subject = { name: 'booking', routes: [], tables: [] };
+export const booking: Subject = {
+  name: 'booking',
+  routes: [],
+  tables: [
+    {
+      table: professionals,
+      hers: id => eq(professionals.user_id, id),
+      omit: ['name_key', 'city_key', 'search_text', 'search_terms'],
+    },
+    {
+      table: slots,
+      hers: id =>
+        sql`${slots.professional_id} = (select id from professionals where user_id = ${id})`,
+    },
+    // Visits booked with a professional are her patients' records, so they stay out of her export.
+    { table: appointments, hers: id => eq(appointments.member_id, id) },
+  ],
+  finishExport(everything) {
+    const stored = everything.appointments as Appointment[];
+    everything.appointments = stored.map(each => appointmentAt(each, Date.now()));
+  },
+  onAccountClosed: leaveBooking,
+};

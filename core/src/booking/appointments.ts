@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { idSchema, textSchema, timestampSchema } from '../common';
+
+export const APPOINTMENT_STATUSES = [
+  'requested',
+  'confirmed',
+  'declined',
+  'cancelled',
+  'completed',
+] as const;
+export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
+
+/** Why an appointment is cancelled when the member did not cancel it. */
+export const CANCEL_CAUSES = ['unanswered', 'professional_left'] as const;
+export type CancelCause = (typeof CANCEL_CAUSES)[number];
+
+export const APPOINTMENT_REASON_LENGTH = 1_000;
+
+export const SLOT_TAKEN = { code: 'slot_taken', message: 'Slot just taken' } as const;
+
+export const newAppointmentSchema = z.object({
+  slot_id: idSchema,
+  reason: textSchema('A reason', APPOINTMENT_REASON_LENGTH)
+    .trim()
+    .min(1, 'Give a short reason for the visit.'),
+});
+export type NewAppointment = z.infer<typeof newAppointmentSchema>;
+
+export const appointmentChangeSchema = z.object({
+  status: z.enum(APPOINTMENT_STATUSES, `A status is one of: ${APPOINTMENT_STATUSES.join(', ')}.`),
+});
+
+export const appointmentSchema = z.object({
+  id: idSchema,
+  /** Null once a freed slot has been deleted. */
+  slot_id: idSchema.nullable(),
+  member_id: idSchema,
+  /** Null, as is her name, once the professional's account has been erased. */
+  professional_id: idSchema.nullable(),
+  reason: z.string(),
+  status: z.enum(APPOINTMENT_STATUSES),
+  cancel_cause: z.enum(CANCEL_CAUSES).nullable(),
+  starts_at: timestampSchema,
+  duration_min: z.int(),
+  created_at: timestampSchema,
+  member_name: z.string().nullable(),
+  professional_name: z.string().nullable(),
+  /** Null while the professional is not in the Directory. */
+  address_text: z.string().nullable(),
+});
+export type Appointment = z.infer<typeof appointmentSchema>;
+
+const partySchema = z.enum(['member', 'professional'], '`as` is member or professional.');
+export type AppointmentParty = z.infer<typeof partySchema>;
+
+export const appointmentFilterSchema = z.object({
+  /** Left out, the list has both the visits that she booked and those booked with her. */
+  as: partySchema.optional(),
+  when: z.enum(['upcoming', 'past'], '`when` is upcoming or past.').optional(),
+});
+export type AppointmentFilter = z.infer<typeof appointmentFilterSchema>;

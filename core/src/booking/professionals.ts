@@ -1,0 +1,108 @@
+import * as z from 'zod';
+import { idSchema, LIMITS, searchForm, SPECIALTIES, textSchema, tidyText } from '../common';
+
+export const PROFESSIONAL_KINDS = ['doctor', 'specialist', 'clinic'] as const;
+export type ProfessionalKind = (typeof PROFESSIONAL_KINDS)[number];
+
+export const PROFESSIONAL_LIMITS = {
+  address: 200,
+  bio: 2_000,
+  languages: 20,
+  search: 100,
+} as const;
+
+/** One tidy line that cannot be left blank. */
+const lineSchema = (what: string, maxLength: number, missing: string): z.ZodType<string, string> =>
+  z.string(missing).transform(tidyText).pipe(textSchema(what, maxLength).min(1, missing));
+
+/** One of a fixed list, in any letter case. */
+function oneOf<const Value extends string>(
+  values: readonly Value[],
+  what: string,
+): z.ZodType<Value, string> {
+  const refusal = `${what} must be one of: ${values.join(', ')}.`;
+  return z
+    .string(refusal)
+    .transform(text => values.find(value => searchForm(value) === searchForm(text)) ?? text)
+    .pipe(z.enum(values, refusal));
+}
+
+const kindSchema = oneOf(PROFESSIONAL_KINDS, 'The type');
+const specialtySchema = oneOf(SPECIALTIES, 'A specialty');
+
+const withoutRepeats = <Text extends string>(texts: Text[]): Text[] =>
+  texts.filter((text, at) => texts.findIndex(each => searchForm(each) === searchForm(text)) === at);
+
+/** "English, Spanish" as a list, whichever separator was typed. */
+export function splitLanguages(typed: string): string[] {
+  return typed
+    .split(/[,;/\n،，、]|\s(?:and|&)\s/i)
+    .map(tidyText)
+    .filter(Boolean);
+}
+
+/** The body of PUT /professionals/me. Approval is no part of it. */
+export const professionalFieldsSchema = z.object({
+  kind: kindSchema,
+  name: lineSchema('A name', LIMITS.nameLength, 'Enter the name that members will see.'),
+  specialties: z
+    .array(specialtySchema, 'Choose at least one specialty.')
+    .min(1, 'Choose at least one specialty.')
+    .max(SPECIALTIES.length, 'Give each specialty once.')
+    .transform(withoutRepeats),
+  city: lineSchema('A city', LIMITS.nameLength, 'Enter your city.'),
+  address_text: lineSchema('An address', PROFESSIONAL_LIMITS.address, 'Enter your address.'),
+  languages: z
+    .array(lineSchema('A language', 40, 'A language cannot be blank.'), 'Enter a language.')
+    .min(1, 'Enter at least one language.')
+    .max(PROFESSIONAL_LIMITS.languages, `List at most ${PROFESSIONAL_LIMITS.languages} languages.`)
+    .transform(withoutRepeats),
+  bio: textSchema('A bio', PROFESSIONAL_LIMITS.bio).trim().default(''),
+});
+export type ProfessionalFields = z.output<typeof professionalFieldsSchema>;
+
+export const professionalSchema = z.object({
+  id: idSchema,
+  user_id: idSchema,
+  kind: z.enum(PROFESSIONAL_KINDS),
+  name: z.string(),
+  specialties: z.array(z.enum(SPECIALTIES)),
+  city: z.string(),
+  address_text: z.string(),
+  languages: z.array(z.string()),
+  bio: z.string(),
+  approved: z.boolean(),
+});
+export type Professional = z.infer<typeof professionalSchema>;
+
+/** What an admin needs besides, to check who is applying. */
+export const applicantSchema = professionalSchema.extend({
+  email: z.string().nullable(),
+  email_confirmed: z.boolean(),
+  /** The name that was last approved, if one ever was. */
+  approved_name: z.string().nullable(),
+});
+export type Applicant = z.infer<typeof applicantSchema>;
+
+/** With `name` and `kind`, it is refused if the profile no longer says what the admin saw. */
+export const approvalSchema = z.object({
+  approved: z.boolean('`approved` must be true or false.'),
+  name: z.string().optional(),
+  kind: z.enum(PROFESSIONAL_KINDS).optional(),
+});
+export type Approval = z.infer<typeof approvalSchema>;
+
+export const directoryFilterSchema = z.object({
+  kind: kindSchema.optional(),
+  specialty: specialtySchema.optional(),
+  city: textSchema('A city', LIMITS.nameLength).optional(),
+  q: textSchema('A search', PROFESSIONAL_LIMITS.search).optional(),
+});
+export type DirectoryFilter = z.output<typeof directoryFilterSchema>;
+
+type Identity = Pick<Professional, 'name' | 'kind'>;
+
+/** Approval is given to a name and a type, so a change to either needs it again. */
+export function changesIdentity(before: Identity, after: Identity): boolean {
+  return before.name !== after.name || before.kind !== after.kind;
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { idSchema, timestampSchema, type Refusal } from '../common';
+
+export const SLOT_MINUTES = { min: 5, max: 480, usual: 30 } as const;
+const SLOT_HORIZON_DAYS = 730;
+
+const lengthRule = `A slot lasts a whole number of minutes, from ${SLOT_MINUTES.min} to ${SLOT_MINUTES.max}.`;
+
+export const newSlotSchema = z.object({
+  starts_at: timestampSchema,
+  duration_min: z
+    .int(lengthRule)
+    .min(SLOT_MINUTES.min, lengthRule)
+    .max(SLOT_MINUTES.max, lengthRule),
+});
+export type NewSlot = z.infer<typeof newSlotSchema>;
+
+export const slotSchema = newSlotSchema.extend({
+  id: idSchema,
+  professional_id: idSchema,
+  is_booked: z.boolean(),
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+/** In milliseconds, as is every `now` in these rules. */
+export function endOfSlot({ starts_at, duration_min }: NewSlot): number {
+  return Date.parse(starts_at) + duration_min * 60_000;
+}
+
+export function refuseSlotStart(startsAt: string, now: number): Refusal | null {
+  const ahead = Date.parse(startsAt) - now;
+  if (ahead <= 0) return { code: 'slot_in_past', message: 'Choose a time in the future.' };
+  if (ahead > SLOT_HORIZON_DAYS * 86_400_000)
+    return { code: 'slot_too_far', message: 'Choose a time within the next two years.' };
+  return null;
+}

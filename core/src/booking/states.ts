@@ -1,0 +1,58 @@
+import type { Refusal } from '../common';
+import type { Appointment, AppointmentParty, AppointmentStatus } from './appointments';
+import { endOfSlot } from './slots';
+
+export const CANCEL_NOTICE_HOURS = 2;
+
+type Timed = Pick<Appointment, 'status' | 'cancel_cause' | 'starts_at' | 'duration_min'>;
+
+/** The statuses that are still heading for a visit. */
+export const ACTIVE_APPOINTMENT_STATUSES = ['requested', 'confirmed'] as const;
+
+export const isActiveAppointment = ({ status }: Pick<Appointment, 'status'>): boolean =>
+  status === 'requested' || status === 'confirmed';
+
+/** What time alone does: a confirmed visit completes, and a request lapses at its start. */
+export function appointmentAt<Stored extends Timed>(appointment: Stored, now: number): Stored {
+  if (appointment.status === 'confirmed' && now >= endOfSlot(appointment))
+    return { ...appointment, status: 'completed' };
+  if (appointment.status === 'requested' && now >= Date.parse(appointment.starts_at))
+    return { ...appointment, status: 'cancelled', cancel_cause: 'unanswered' };
+  return appointment;
+}
+
+const illegal = (message: string): Refusal => ({ code: 'illegal_change', message });
+const notYours = (message: string): Refusal => ({ code: 'forbidden', message });
+
+/** Null when the change may be made. Asking again for one that was made is allowed. */
+export function refuseAppointmentChange(
+  appointment: Timed,
+  to: AppointmentStatus,
+  by: AppointmentParty,
+  now: number,
+): Refusal | null {
+  if (to === 'cancelled' && by !== 'member')
+    return notYours('Only the member who booked can cancel an appointment.');
+  if ((to === 'confirmed' || to === 'declined') && by !== 'professional')
+    return notYours('Only the professional can confirm or decline a request.');
+  if (to === 'requested') return illegal('An appointment is requested only by booking a slot.');
+
+  const current = appointmentAt(appointment, now);
+  if (current.status === to) return null;
+  if (current.cancel_cause === 'unanswered')
+    return illegal('The time of this request has passed, so it can no longer be changed.');
+  if (!isActiveAppointment(current))
+    return illegal(`This appointment is already ${current.status}.`);
+  if (to === 'completed')
+    return illegal('An appointment is completed once it is confirmed and its time has ended.');
+  if (to !== 'cancelled')
+    return current.status === 'requested'
+      ? null
+      : illegal('This appointment is already confirmed.');
+
+  if (Date.parse(current.starts_at) - now >= CANCEL_NOTICE_HOURS * 3_600_000) return null;
+  return {
+    code: 'too_late',
+    message: `An appointment can be cancelled up to ${CANCEL_NOTICE_HOURS} hours before it starts. Send the professional a message instead.`,
+  };
+}
