@@ -21,7 +21,6 @@ import { assistantScreens } from './stacks/assistant';
 import { requestsScreens } from './stacks/requests';
 import { chatScreens } from './stacks/chat';
 import { bookingScreens } from './stacks/booking';
-import { insightsScreens } from './stacks/insights';
 import { moodScreens } from './stacks/mood';
 
 const Stack = createNativeStackNavigator<RouteList>();
@@ -58,7 +57,6 @@ function useSignedInScreens(): Screens {
     Tabs: MainTabs,
     ...moodScreens,
     ...cycleScreens,
-    ...insightsScreens,
     ...accountScreens,
     ...contentScreens,
     ...assistantScreens,

@@ -135,7 +135,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.control,
   },
-  chosen: { backgroundColor: colors.card, boxShadow: '0 1px 3px rgba(60, 20, 40, 0.16)' },
+  chosen: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.brand },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   step: { backgroundColor: colors.brandWash },
 }));

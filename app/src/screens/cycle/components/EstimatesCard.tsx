@@ -14,10 +14,16 @@ export function EstimatesCard(): ReactElement {
   const { estimate, today } = outlook;
   const { kind } = outlook.status;
   const hasDates = kind !== 'empty' && kind !== 'paused' && kind !== 'lapsed';
+  // Around a period, starting or ending it is what she came for, so it must not need a scroll.
+  const buttonsFirst =
+    hasDates &&
+    !!(outlook.current ?? outlook.awaitingEnd ?? (estimate && today >= estimate.likelyFrom));
 
   return (
     <Card title={estimates.title}>
       <PeriodClash />
+      {buttonsFirst && <PeriodButtons outlook={outlook} />}
+      {buttonsFirst && <Divider />}
       {hasDates ? (
         <>
           <CycleStrip outlook={outlook} />
@@ -36,8 +42,8 @@ export function EstimatesCard(): ReactElement {
           onPress={() => change({ estimates_paused: kind !== 'paused' })}
         />
       )}
-      <Divider />
-      <PeriodButtons outlook={outlook} />
+      {!buttonsFirst && <Divider />}
+      {!buttonsFirst && <PeriodButtons outlook={outlook} />}
     </Card>
   );
 }

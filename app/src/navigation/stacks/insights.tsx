@@ -1,5 +1,0 @@
-import type { Screens } from '../routes';
-
-// Add routes with: declare module '../routes' { interface Routes { Name: { id: string } } }
-
-export const insightsScreens: Screens = {};
