@@ -151,3 +151,16 @@ export const deletionRequestSchema = z.object({
   requested_at: timestampSchema,
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+/** GET /admin/deletion-requests → a list of DeletionRequest, which names nobody. */
+export const deletionFilterSchema = z.object({
+  status: z.enum(['pending', 'done'], 'The status must be pending or done.').default('pending'),
+});
+
+/** PATCH /admin/deletion-requests/:id → DeletionRequest, and erases the account at once. */
+export const completeDeletionSchema = z.object({
+  status: z.literal('done', 'A deletion request can only be marked done.'),
+});
+
+/** Well inside the 30 days that she is promised, so that an outage does not break the promise. */
+export const ERASE_AFTER_DAYS = 7;

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import {
   anyone,
   newAddress,
+  only,
   PASSWORD,
   signedIn,
   testAccess,
@@ -18,6 +19,11 @@ const hers =
     const before = await read();
     return { body, secret: owner.email, intact: async () => expect(await read()).toEqual(before) };
   };
+
+async function leaver(server: TestServer) {
+  const member = await server.member();
+  return { email: member.email, requestId: (await member.post('/account/deletion')).body.id };
+}
 
 testAccess('account', {
   'POST /auth/signup': {
@@ -53,4 +59,16 @@ testAccess('account', {
   'PUT /account/password': { expect: signedIn(), arrange: hers({ password: PASSWORD }) },
   'GET /account/export': { expect: signedIn(), arrange: hers() },
   'POST /account/deletion': { expect: signedIn(), arrange: hers() },
+  'GET /admin/deletion-requests': {
+    expect: only('admin'),
+    arrange: async (_owner, server) => ({ secret: (await leaver(server)).email }),
+  },
+  'PATCH /admin/deletion-requests/{id}': {
+    expect: only('admin'),
+    async arrange(_owner, server) {
+      const { requestId, email } = await leaver(server);
+      const url = `/admin/deletion-requests/${requestId}`;
+      return { url, body: { status: 'done' }, secret: email };
+    },
+  },
 });

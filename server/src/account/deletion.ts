@@ -1,12 +1,9 @@
-import type { DeletionRequest } from '@marea/core';
+import { ERASE_AFTER_DAYS, type DeletionRequest } from '@marea/core';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { now } from '../db/columns';
 import type { Services } from '../subject';
 import { lockOpenAccount } from './accounts';
 import { accounts, deletionRequests, emailLinks, signIns } from './tables';
-
-/** Well inside the 30 days that she is promised, so that an outage does not break the promise. */
-export const ERASE_AFTER_DAYS = 7;
 
 /** Closes the account to every password, link and token, and queues it to be erased. */
 export function requestDeletion(

@@ -3,13 +3,14 @@ import type { Subject } from '../subject';
 import { accountRoutes } from './accountRoutes';
 import { authRoutes } from './authRoutes';
 import { eraseOverdueAccounts } from './deletion';
+import { deletionRoutes } from './deletionRoutes';
 import { dropExpired } from './expiry';
 import { phonePageRoutes } from './phonePage';
 import { accounts, attemptCounts, deletionRequests, emailLinks, signIns } from './tables';
 
 export const account: Subject = {
   name: 'account',
-  routes: [authRoutes, accountRoutes, phonePageRoutes],
+  routes: [authRoutes, accountRoutes, deletionRoutes, phonePageRoutes],
   jobs: [
     { name: 'erase-accounts', cron: '5 * * * *', atStart: true, run: eraseOverdueAccounts },
     { name: 'drop-expired', cron: '10 * * * *', atStart: true, run: dropExpired },

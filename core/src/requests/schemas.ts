@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { idSchema, textSchema, timestampSchema, type Specialty } from '../common';
+import { CARE_REQUEST_STATUSES } from './states';
+
+export const CONCERN_MAX_LENGTH = 2_000;
+
+export const CARE_REQUEST_KINDS = ['nutrition', 'psychological'] as const;
+export type CareRequestKind = (typeof CARE_REQUEST_KINDS)[number];
+
+export const CONTACT_PREFERENCES = ['message', 'appointment'] as const;
+export type ContactPreference = (typeof CONTACT_PREFERENCES)[number];
+
+export const SPECIALTY_FOR_REQUEST: Record<CareRequestKind, Specialty> = {
+  nutrition: 'Nutrition',
+  psychological: 'Mental health',
+};
+
+export const careRequestKindSchema = z.enum(
+  CARE_REQUEST_KINDS,
+  'The kind must be nutrition or psychological.',
+);
+const contactSchema = z.enum(CONTACT_PREFERENCES, 'Choose a message or an appointment.');
+const statusSchema = z.enum(
+  CARE_REQUEST_STATUSES,
+  'The status must be submitted, assigned, in_progress or closed.',
+);
+const NEEDS_CONSENT = 'Your consent is needed to send this request.';
+
+/** POST /care-requests → CareRequest. The words of one that is still open return that one. */
+export const newCareRequestSchema = z.object({
+  kind: careRequestKindSchema,
+  concern: textSchema('Your goal or concern', CONCERN_MAX_LENGTH)
+    .trim()
+    .min(1, 'Describe your goal or concern.'),
+  contact_pref: contactSchema,
+  consent: z.boolean(NEEDS_CONSENT).refine(given => given, NEEDS_CONSENT),
+});
+export type NewCareRequest = z.infer<typeof newCareRequestSchema>;
+
+export const careRequestSchema = z.object({
+  id: idSchema,
+  member_id: idSchema,
+  kind: careRequestKindSchema,
+  concern: z.string(),
+  contact_pref: contactSchema,
+  consent: z.boolean(),
+  /** A professional's id. Null again if they leave or are withdrawn before closing it. */
+  assigned_to: idSchema.nullable(),
+  status: statusSchema,
+  created_at: timestampSchema,
+});
+export type CareRequest = z.infer<typeof careRequestSchema>;
+
+/** An item of GET /care-requests (her own) and of GET /admin/care-requests. */
+export const listedCareRequestSchema = careRequestSchema.extend({
+  professional_name: z.string().nullable(),
+});
+export type ListedCareRequest = z.infer<typeof listedCareRequestSchema>;
+
+/** An item of GET /professional/care-requests. The name is null if she has given none. */
+export const assignedCareRequestSchema = careRequestSchema.extend({
+  member_name: z.string().nullable(),
+});
+export type AssignedCareRequest = z.infer<typeof assignedCareRequestSchema>;
+
+export const careRequestStageSchema = z.enum(
+  ['waiting', 'active', 'closed'],
+  'The stage must be waiting, active or closed.',
+);
+
+/** PATCH /care-requests/:id, by its professional → CareRequest. 409 `illegal_change`. */
+export const careRequestMoveSchema = z.object({ status: statusSchema });
+
+/** PATCH /admin/care-requests/:id → CareRequest. 409 `illegal_change` or `cannot_assign`. */
+export const careRequestAssignmentSchema = z.object({ assigned_to: idSchema });

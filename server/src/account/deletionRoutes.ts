@@ -1,0 +1,62 @@
+import {
+  completeDeletionSchema,
+  deletionFilterSchema,
+  deletionRequestSchema,
+  idSchema,
+  pageSchema,
+} from '@marea/core';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import * as z from 'zod';
+import { notFound } from '../errors';
+import { pageQuerySchema, pagingBy } from '../http/paging';
+import type { Routes } from '../subject';
+import { completeDeletion } from './deletion';
+import { deletionRequests } from './tables';
+
+const { id, requested_at, status } = deletionRequests;
+const PAGING = {
+  pending: pagingBy(requested_at, id, 'asc'),
+  done: pagingBy(requested_at, id, 'desc'),
+};
+
+export const deletionRoutes: Routes = async app => {
+  app.get(
+    '/admin/deletion-requests',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        summary: 'List deletion requests',
+        querystring: pageQuerySchema.extend(deletionFilterSchema.shape),
+        response: { 200: pageSchema(deletionRequestSchema) },
+      },
+    },
+    async ({ caller, query }) => {
+      const paging = PAGING[query.status];
+      const rows = await caller.db
+        .select({ ...getTableColumns(deletionRequests), position: paging.position })
+        .from(deletionRequests)
+        .where(and(eq(status, query.status), paging.after(query.cursor)))
+        .orderBy(...paging.orderBy)
+        .limit(paging.limit);
+      return paging.page(rows, query.cursor);
+    },
+  );
+
+  app.patch(
+    '/admin/deletion-requests/:id',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        summary: 'Erase a closed account now',
+        params: z.object({ id: idSchema }),
+        body: completeDeletionSchema,
+        response: { 200: deletionRequestSchema },
+      },
+    },
+    async ({ params }) => {
+      const request = await completeDeletion(app.services, params.id);
+      if (!request) throw notFound('That deletion request');
+      return request;
+    },
+  );
+};
