@@ -25,7 +25,7 @@ const { lineHeight } = typography.body;
 const MAX_LINES = 5;
 const ROUGH_LINE_LENGTH = 32;
 
-/** A phone grows the field by itself, but a browser must be told how many lines to show. */
+/** A browser does not grow the field by itself, so it is told roughly how many lines to show. */
 function linesFor(text: string): number {
   const lines = text
     .split('\n', MAX_LINES)

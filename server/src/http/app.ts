@@ -51,6 +51,12 @@ export function createApp(settings: Settings, logStream?: LogStream): FastifyIns
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
 
+  // Node hands over the connection of any request for an upgrade, and then never closes it.
+  app.addHook('onResponse', ({ raw }, _reply, done) => {
+    if (raw.headers.upgrade) raw.socket.destroy();
+    done();
+  });
+
   addSecurityHeaders(app);
   return app;
 }

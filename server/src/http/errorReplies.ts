@@ -17,7 +17,7 @@ function invalidInput({ validation, validationContext }: FastifyError): ApiError
   );
 }
 
-function asApiError(error: FastifyError): ApiError {
+export function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) return invalidInput(error);
   switch (sqlState(error)) {
