@@ -1,1 +1,2 @@
-export {};
+export * from './articles';
+export * from './reels';

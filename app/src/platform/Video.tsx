@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Player from 'react-native-video';
+import type { VideoProps } from './Video.types';
+
+/** A looping video that fills its parent. */
+export function Video({ uri, paused, onReady, onHalted, onError }: VideoProps): ReactElement {
+  return (
+    <Player
+      source={{ uri }}
+      paused={paused}
+      repeat
+      resizeMode="contain"
+      // Someone may be beside her, so the silent switch and unplugged headphones both count.
+      ignoreSilentSwitch="obey"
+      onAudioBecomingNoisy={onHalted}
+      onReadyForDisplay={onReady}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { QueryView } from '@components/QueryView';
+import { EmptyState, Screen } from '@components/ui';
+import { useArticle } from '@hooks/queries/content';
+import { library } from '@i18n/content';
+import { useParams } from '@navigation/routes';
+import { ArticleView } from './components/ArticleView';
+
+export function ArticleScreen(): ReactElement {
+  const query = useArticle(useParams<'Article'>().id);
+  return (
+    <Screen title={library.article} offlineMessage={library.offline}>
+      <QueryView query={query}>
+        {article =>
+          article ? (
+            <ArticleView article={article} />
+          ) : (
+            <EmptyState icon="article" title={library.goneTitle} body={library.goneBody} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
