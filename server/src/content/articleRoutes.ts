@@ -1,0 +1,191 @@
+import {
+  articleCategorySchema,
+  articleEditSchema,
+  articleSchema,
+  articleSummarySchema,
+  articleTextSchema,
+  articleVersionSchema,
+  idSchema,
+  pageSchema,
+  publishingSchema,
+  type ArticleSummary,
+  type Page,
+} from '@marea/core';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import { professionals } from '../booking/tables';
+import type { Db } from '../db/database';
+import { ApiError } from '../errors';
+import type { Caller } from '../http/access';
+import { pageQuerySchema, pagingBy, type Paging } from '../http/paging';
+import type { Routes } from '../subject';
+import {
+  articleColumns,
+  editArticle,
+  foundArticle,
+  isValidated,
+  summaryColumns,
+  validateArticle,
+} from './articles';
+import { articles } from './tables';
+
+const params = z.object({ id: idSchema });
+const one = { 200: articleSchema };
+const many = { 200: pageSchema(articleSummarySchema) };
+const isPublished = eq(articles.published, true);
+
+// The Library groups what it gets by category, so its page is large enough to fill all four.
+const latestPublished = pagingBy(articles.published_at, articles.id, 'desc', 100);
+const latestWritten = pagingBy(articles.created_at, articles.id, 'desc');
+
+async function list(
+  db: Db,
+  paging: Paging,
+  cursor: string | undefined,
+  wanted?: SQL,
+): Promise<Page<ArticleSummary>> {
+  const rows = await db
+    .select({ ...summaryColumns, position: paging.position })
+    .from(articles)
+    .where(and(wanted, paging.after(cursor)))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, cursor);
+}
+
+async function approvedProfessionalId(caller: Caller): Promise<string> {
+  const [professional] = await caller.db
+    .select({ id: professionals.id })
+    .from(professionals)
+    .where(and(eq(professionals.user_id, caller.id), eq(professionals.approved, true)));
+  if (!professional)
+    throw new ApiError(
+      403,
+      'not_approved',
+      'You can review articles once an admin has approved your profile.',
+    );
+  return professional.id;
+}
+
+export const articleRoutes: Routes = async app => {
+  app.get(
+    '/articles',
+    {
+      schema: {
+        summary: 'List published articles, newest first, without their text',
+        querystring: pageQuerySchema.extend({ category: articleCategorySchema.optional() }),
+        response: many,
+      },
+    },
+    ({ caller, query: { category, cursor } }) =>
+      list(
+        caller.db,
+        latestPublished,
+        cursor,
+        and(isPublished, category && eq(articles.category, category)),
+      ),
+  );
+
+  app.get(
+    '/articles/:id',
+    { schema: { summary: 'Read an article. Only an admin finds a draft', params, response: one } },
+    async ({ caller, params: { id } }) =>
+      foundArticle(
+        await caller.db.select(articleColumns).from(articles).where(eq(articles.id, id)),
+      ),
+  );
+
+  app.get(
+    '/admin/articles',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        summary: 'List every article, drafts too',
+        querystring: pageQuerySchema,
+        response: many,
+      },
+    },
+    ({ caller, query }) => list(caller.db, latestWritten, query.cursor),
+  );
+
+  app.post(
+    '/articles',
+    {
+      config: { access: ['admin'] },
+      schema: { summary: 'Write a draft', body: articleTextSchema, response: one },
+    },
+    async ({ caller, body }) =>
+      foundArticle(await caller.db.insert(articles).values(body).returning(articleColumns)),
+  );
+
+  app.put(
+    '/articles/:id',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        summary: 'Edit an article, which clears its validation',
+        params,
+        body: articleEditSchema,
+        response: one,
+      },
+    },
+    ({ caller, params: { id }, body }) => editArticle(caller.db, id, body),
+  );
+
+  app.patch(
+    '/articles/:id',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        summary: 'Publish or unpublish an article',
+        params,
+        body: publishingSchema,
+        response: one,
+      },
+    },
+    async ({ caller, params: { id }, body: { published } }) =>
+      foundArticle(
+        await caller.db
+          .update(articles)
+          .set({
+            published,
+            ...(published && { published_at: sql`coalesce(published_at, now())` }),
+          })
+          .where(eq(articles.id, id))
+          .returning(articleColumns),
+      ),
+  );
+
+  app.get(
+    '/review-queue',
+    {
+      config: { access: ['professional', 'admin'] },
+      schema: {
+        summary: 'List the published articles that await validation',
+        querystring: pageQuerySchema,
+        response: many,
+      },
+    },
+    async ({ caller, query }) => {
+      await approvedProfessionalId(caller);
+      return list(caller.db, latestPublished, query.cursor, and(isPublished, not(isValidated)));
+    },
+  );
+
+  app.post(
+    '/articles/:id/validation',
+    {
+      config: { access: ['professional', 'admin'] },
+      schema: {
+        summary: 'Validate the version that you read, as an approved professional',
+        params,
+        body: articleVersionSchema,
+        response: one,
+      },
+    },
+    async ({ caller, params: { id }, body }) => {
+      const professionalId = await approvedProfessionalId(caller);
+      return validateArticle(await caller.asServer(), id, body.version, professionalId);
+    },
+  );
+};

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { refuseReelFile, type ReelFileKind } from '@marea/core';
+import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { fileTypeFromBuffer } from 'file-type';
+import { now } from '../db/columns';
+import type { Db } from '../db/database';
+import { ApiError } from '../errors';
+import { reelChunks, reelFiles } from './tables';
+
+// Every statement here stands alone and moves one chunk. No connection is held while a slow
+// client sends or reads, which matters most on the embedded database, where there is only one.
+
+export const CHUNK_BYTES = 256 * 1024;
+
+const STATUS_BY_CODE: Record<string, number> = { unsupported_type: 415, too_large: 413 };
+
+export function checkReelFile(...facts: Parameters<typeof refuseReelFile>): void {
+  const refusal = refuseReelFile(...facts);
+  if (refusal)
+    throw new ApiError(STATUS_BY_CODE[refusal.code] ?? 400, refusal.code, refusal.message);
+}
+
+async function* inChunks(source: AsyncIterable<Uint8Array>): AsyncGenerator<Buffer> {
+  let pieces: Uint8Array[] = [];
+  let held = 0;
+  for await (const piece of source) {
+    pieces.push(piece);
+    held += piece.length;
+    if (held < CHUNK_BYTES) continue;
+    let joined = Buffer.concat(pieces);
+    for (; joined.length >= CHUNK_BYTES; joined = joined.subarray(CHUNK_BYTES))
+      yield joined.subarray(0, CHUNK_BYTES);
+    pieces = [joined];
+    held = joined.length;
+  }
+  if (held > 0) yield Buffer.concat(pieces);
+}
+
+const isLoose = isNull(reelFiles.reel_id);
+
+/** Removes files that never became part of a reel. */
+export async function discardFiles(db: Db, ids: string[]): Promise<void> {
+  await db.delete(reelFiles).where(and(inArray(reelFiles.id, ids), isLoose));
+}
+
+/** Stores a file that belongs to no reel yet, and returns its id. Its type is read from its bytes. */
+export async function storeFile(
+  db: Db,
+  kind: ReelFileKind,
+  source: AsyncIterable<Uint8Array>,
+): Promise<string> {
+  const id = randomUUID();
+  let size = 0;
+  try {
+    for await (const data of inChunks(source)) {
+      if (size === 0) {
+        // It throws on a file that ends in the middle of a header.
+        const found = await fileTypeFromBuffer(data).catch(() => undefined);
+        const content_type = found?.mime ?? 'unknown';
+        checkReelFile(kind, { type: content_type });
+        await db.insert(reelFiles).values({ id, kind, content_type, size });
+      }
+      const start = size;
+      size += data.length;
+      checkReelFile(kind, { size });
+      await db.insert(reelChunks).values({ file_id: id, start, data });
+      await db.update(reelFiles).set({ size, written_at: now }).where(eq(reelFiles.id, id));
+    }
+    checkReelFile(kind, { size });
+    return id;
+  } catch (error) {
+    await discardFiles(db, [id]);
+    throw error;
+  }
+}
+
+/** The bytes from `start` to `end`, both included. */
+export async function* readFileRange(
+  db: Db,
+  fileId: string,
+  start: number,
+  end: number,
+): AsyncGenerator<Uint8Array> {
+  for (let at = start; at <= end;) {
+    const [chunk] = await db
+      .select({ start: reelChunks.start, data: reelChunks.data })
+      .from(reelChunks)
+      .where(and(eq(reelChunks.file_id, fileId), lte(reelChunks.start, at)))
+      .orderBy(desc(reelChunks.start))
+      .limit(1);
+    const piece = chunk?.data.subarray(at - chunk.start, end + 1 - chunk.start);
+    if (!piece?.length) throw new ApiError(404, 'not_found', 'That reel has been deleted.');
+    yield piece;
+    at += piece.length;
+    // The embedded database answers without yielding, so a fast reader would starve other requests.
+    await setImmediate();
+  }
+}
+
+/**
+ * For what a crash left behind: any other broken upload is removed as it fails. The wait is long
+ * because a poster lies untouched for as long as its video takes to arrive.
+ */
+export async function dropAbandonedFiles(db: Db): Promise<void> {
+  await db
+    .delete(reelFiles)
+    .where(and(isLoose, lt(reelFiles.written_at, sql`now() - interval '3 hours'`)));
+}

@@ -1,0 +1,37 @@
+import type { Reel, ReelText } from '@marea/core';
+import { inArray, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { ApiError } from '../errors';
+import { reelFiles, reels } from './tables';
+
+export const reelColumns = {
+  id: reels.id,
+  title: reels.title,
+  category: reels.category,
+  video_url: sql<string>`'/reels/' || ${reels.id} || '/video'`,
+  poster_url: sql<string>`'/reels/' || ${reels.id} || '/poster'`,
+  published: reels.published,
+};
+
+/** Makes a reel of a stored video and poster. `db` is the server's handle. */
+export function createReel(
+  db: Db,
+  fields: ReelText & { published?: boolean },
+  fileIds: string[],
+): Promise<Reel> {
+  return db.transaction(async tx => {
+    const [reel] = await tx.insert(reels).values(fields).returning(reelColumns);
+    const attached = await tx
+      .update(reelFiles)
+      .set({ reel_id: reel!.id })
+      .where(inArray(reelFiles.id, fileIds))
+      .returning({ id: reelFiles.id });
+    if (attached.length < fileIds.length)
+      throw new ApiError(
+        408,
+        'upload_expired',
+        'The upload took too long. Try a smaller file or a faster connection.',
+      );
+    return reel!;
+  });
+}

@@ -1,0 +1,90 @@
+import { ARTICLE_CATEGORIES, REEL_FILE_KINDS } from '@marea/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  customType,
+  index,
+  integer,
+  pgEnum,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type PgPolicy,
+} from 'drizzle-orm/pg-core';
+import { professionals } from '../booking/tables';
+import { callerIsAdmin, instant, now } from '../db/columns';
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+const publishedForAll = (): PgPolicy[] => [
+  pgPolicy('published_reads', { for: 'select', using: sql`published` }),
+  pgPolicy('admin_writes', { using: callerIsAdmin, withCheck: callerIsAdmin }),
+];
+
+export const articleCategories = pgEnum('article_category', ARTICLE_CATEGORIES);
+
+export const articles = pgTable(
+  'articles',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    title: text().notNull(),
+    body_markdown: text().notNull(),
+    category: articleCategories().notNull(),
+    /** Counts the changes to the three columns above. */
+    version: integer().notNull().default(1),
+    validated_by: uuid().references(() => professionals.id, { onDelete: 'set null' }),
+    published: boolean().notNull().default(false),
+    /** When it was first published. */
+    published_at: instant(),
+    created_at: instant().notNull().default(now),
+    /** The file that a starter article came from, so that it is installed only once. */
+    starter: text().unique(),
+  },
+  table => [index().on(table.published_at, table.id), ...publishedForAll()],
+);
+
+export const reels = pgTable(
+  'reels',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    title: text().notNull(),
+    category: text().notNull(),
+    published: boolean().notNull().default(false),
+    created_at: instant().notNull().default(now),
+  },
+  table => [index().on(table.created_at, table.id), ...publishedForAll()],
+);
+
+export const reelFileKinds = pgEnum('reel_file_kind', REEL_FILE_KINDS);
+
+// With no policy, the two tables below are open to the server's own handle alone.
+
+export const reelFiles = pgTable(
+  'reel_files',
+  {
+    id: uuid().primaryKey(),
+    /** Null until the whole upload has arrived. */
+    reel_id: uuid().references(() => reels.id, { onDelete: 'cascade' }),
+    kind: reelFileKinds().notNull(),
+    content_type: text().notNull(),
+    size: integer().notNull(),
+    written_at: instant().notNull().default(now),
+  },
+  table => [uniqueIndex().on(table.reel_id, table.kind)],
+).enableRLS();
+
+export const reelChunks = pgTable(
+  'reel_chunks',
+  {
+    file_id: uuid()
+      .notNull()
+      .references(() => reelFiles.id, { onDelete: 'cascade' }),
+    /** Where its first byte lies in the file. */
+    start: integer().notNull(),
+    data: bytes().notNull(),
+  },
+  table => [primaryKey({ columns: [table.file_id, table.start] })],
+).enableRLS();
