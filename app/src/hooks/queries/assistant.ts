@@ -1,0 +1,17 @@
+import { askAssistant } from '@api/services/assistant';
+import type { AssistantReply } from '@marea/core';
+import { showEmergency } from '@store/overlays';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
+
+/** A red flag opens the Emergency sheet before the reply shows, even if she has left the screen. */
+export function useAskAssistant(): UseMutationResult<AssistantReply, Error, string> {
+  return useMutation({
+    mutationFn: askAssistant,
+    onSuccess: reply => {
+      if (!reply.red_flag) return;
+      Keyboard.dismiss();
+      showEmergency();
+    },
+  });
+}

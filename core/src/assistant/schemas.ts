@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { LIMITS } from '../common/limits';
+import { textSchema } from '../common/schemas';
+import { SPECIALTIES } from '../common/specialties';
+
+export const assistantQuestionSchema = z.object({
+  input: textSchema('A message', LIMITS.messageLength).refine(
+    text => text.trim() !== '',
+    'Describe a symptom or ask a question.',
+  ),
+});
+
+/** Carries no ICD-10 code: a code must never read as a finding about her. */
+export const assistantTopicSchema = z.object({
+  key: z.string(),
+  title: z.string(),
+  summary: z.string(),
+  red_flag: z.boolean(),
+  specialty: z.enum(SPECIALTIES),
+  source: z.object({ name: z.string(), url: z.string() }),
+});
+export type AssistantTopic = z.infer<typeof assistantTopicSchema>;
+
+export const assistantReplySchema = z.object({
+  red_flag: z.boolean(),
+  topics: z.array(assistantTopicSchema),
+  /** Stands on its own, and always says where to turn in an emergency. */
+  advice: z.string(),
+});
+export type AssistantReply = z.infer<typeof assistantReplySchema>;

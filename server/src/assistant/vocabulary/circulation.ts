@@ -1,0 +1,45 @@
+/** The heart, the lungs, the veins and the brain. */
+export const circulation = {
+  dizzy: `dizzy|dizziness|lightheaded|woozy|giddy|vertigo|wobbly|unsteady|swimmy, light headed, room|head|everything|world .. spin|swim|sway
+    feel|going|so|bit|really|and|very|am faint, about|going|might|could|gonna to? pass_out|faint|collapse|black_out, see star
+    -faint line|positive|pink|smell|second`,
+  shocked: `pale|clammy|ashen|grey_skin|pallor, cold sweat, white as, look|go|turn white|grey, lip .. blue|white|grey
+    heart|pulse .. race|pound|fast|hammer|thump, racing|rapid|fast|pounding heart|pulse|heartbeat, palpitation, so|very|really|too|feel|and weak, shaky, -pale pink|yellow|brown|blood`,
+  fainted: `faint|collapse|unconscious|unresponsive|syncope|blackout|swoon, pass|black|conk|flake out, keel over, out cold
+    lose consciousness, not conscious|responding|responsive, knock myself? out, everything|vision|world|it .. go|turn|fade to? black|dark|white
+    wake|come_to|come_round|come_around|find .. on|off .. floor|ground|tile|pavement, come to|round|around .. people|blood|later, next thing .. floor|ground|know
+    hit floor|ground|deck, leg|knee .. give way|out, leg|knee buckle, cant|not wake her|him|them, she|he not wake|come_round, drop|slump|crumple .. floor|ground
+    was out for .. second|minute, not remember fall, fall .. not remember, go down like, go limp|floppy
+    -faint .. line|positive|pink|smell|odour|test|cramp|spotting|brown|mark, -line|test|positive .. faint, -blackout curtain|blind, -collapse|pass_out .. into|on|in|onto bed|sofa|couch`,
+  seizure: `seizure|convulse|convulsion|seizing|fitting_on|epileptic_fit, have|having a fit, start|is|was|been fitting, jerk|shake|twitch .. uncontrollably|floor, eye .. roll back, foam .. mouth`,
+  chestPain: `@chest .. pain|painful|hurt|ache|tight|tightness|pressure|heavy|crush|squeeze|stab|discomfort|agony|burn
+    pain|ache|tight|tightness|pressure|heaviness|weight|crush|squeeze|stab|elephant|band|sharp|sit|knife .. @chest, heart attack
+    @pain|sharp .. when|every_time|to|with|on|if .. breathe|inhale, breathe .. hurt|painful|stab, @pain .. down|into .. left_arm|jaw
+    -heart burn`,
+  breathless: `breathless|breathlessness|gasp|wheeze|suffocate|winded|pant_for|choke|dyspnea
+    cant|barely|hardly|not .. breathe, short|shortness|out of? breathe, hard|trouble|difficult|difficulty|struggle|problem|fight|effort .. breathe|air
+    cant|not .. get|catch|enough .. air|oxygen, breathe .. hard|difficult|fast|shallow|laboured|labored|struggle|weird|funny|rapid|short, puffed out, air hunger, lip .. blue, blue lip
+    -breathe exercise|technique`,
+  coughingBlood: `cough|spit|hack|vomit|throw_up|puke .. blood|bloody|red|pink|coffee_ground, blood .. cough|phlegm|sputum|vomit|spit|sick, cough ... blood`,
+  hotOrRed: `hot|warm|warmer|hotter|red|redness|purple|blue|discoloured|discolored|shiny|heat, -hot flush|flash|water|weather|bath|day, -heat pad`,
+  sickLimb: `calf|@oneLimb ... @swelling, @swelling .. calf|@oneLimb, calf|@oneLimb ... @hotOrRed, @hotOrRed .. calf|@oneLimb
+    @leg|arm is|feel|look|go|have .. @swelling, @swelling .. leg|arm|thigh, @leg .. swell
+    -both .. @limb .. @swelling, -@leg are .. @swelling`,
+  clotRisk: `pill|patch|ring|nuvaring|yasmin|yaz|microgynon|rigevidon|evra|xulane|sprintec|marvelon|cilest|gedarel|loestrin|contraceptive|
+    contraception|estrogen|oestrogen|hrt|bc|flight|flew|plane|haul|birth_control|long_drive|@pregnant|@afterBirth|@afterProcedure`,
+  numb: `numb|numbness|weak|weakness|tingle|tingly|paralysed|limp|floppy|dead|heavy|useless|pins_and_needles, no|lose .. feeling|sensation|strength|grip`,
+  oneSidedWeakness: `@oneSide|@oneLimb|arm|@face .. @numb, @numb .. @oneSide|@oneLimb|arm|face, @oneSide .. @limb|face|body .. @numb
+    @face .. droop|droopy|drop|lopsided|crooked|uneven|wonky|sag|slack|twisted|frozen|fall|slump|slide, droop|droopy|lopsided|crooked|wonky|uneven .. @face
+    cant .. lift|raise|move|feel|use|control .. arm|hand|leg|@oneSide|@face, @limb|@oneSide|@face .. not|stop .. work|move|lift|respond, drag .. leg|foot, cant smile|grip
+    -eye .. heavy, -eye drop, -dead .. eye, -eyelid .. heavy`,
+  speechTrouble: `slur|slurry|garbled|gibberish|aphasia, word|speech|sentence .. jumbled|muddled|wrong|scrambled|mixed|weird|funny|strange|nonsense|off|mush
+    cant|trouble|difficulty|struggle|hard .. speak|talk|get_words|form_words|find_words|get_my_words|find_my_words|get_the_words|form_a_sentence !to|about|with
+    word .. not .. come|make, sound drunk, talk|speak funny|weird|strangely|nonsense, cant understand .. say|people|word`,
+  sightTrouble: `vision|sight|eyesight|eye|everything .. blur|blurry|fuzzy|funny|weird|double|spotty|hazy|flash|sparkle|sparkly|off|wavy|strange|cloudy|change|disturbed|problem|flicker|dark|odd|swim
+    blur|blurry|fuzzy|double|tunnel|funny|weird|spotty|hazy|change|disturbed .. vision|sight|eyesight, blurry|floater|aura|zigzag|sparkle|zig_zag|squiggle
+    see|seeing .. spots|spot|star|flash|light|dot|double|speck|line|glitter, flash|flicker|twinkle light, spots|dot|flash|light|star .. vision|eye, cant see|focus properly|straight|clearly|well|right|eye, visual
+    -see .. line .. test, -dark circle`,
+  sightLoss: `lose|loss .. vision|sight|eyesight, vision|sight|eyesight .. go|loss|lose|black|disappear|missing, go|am|is|suddenly blind, blind in, cant see out|from|anything|$|in|on|properly
+    double vision, see double, curtain|shadow .. eye|vision, @sightTrouble .. 1|left|right eye`,
+  offBalance: `lose|no .. balance|coordination, cant walk straight, keep fall|drop over|thing, stumble|stagger`,
+};

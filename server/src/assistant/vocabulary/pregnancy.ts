@@ -1,0 +1,57 @@
+export const pregnancy = {
+  pregnantSaid: `pregnant|trimester|expecting|antenatal|midwife|gestation|gestational|placenta|previa|bfp|unborn|
+    ectopic|hyperemesis|hg|preeclampsia|eclampsia|braxton|breech|tri
+    knock up, up the duff, with child, bun in oven, carry twin|baby|triplet, have|having baby in|soon|next
+    due date, baby|i due, due in|on|next|any|this|tomorrow !period, full term, overdue .. baby, day|week overdue .. induce|induction|sweep
+    my|her|baby bump, dating|anomaly|anatomy|growth|viability|week|first|early scan|ultrasound, scan|ultrasound .. heartbeat|baby
+    embryo|ivf transfer, morning sickness, mum to be, month|week along|gone|in_and, #4-9 month .. baby .. kick|move
+    -pregnant test, -get|getting|become|fall|falling|avoid|prevent|before|plan|planning|after|since|last|previous|past|future|for pregnant
+    -not think|believe .. pregnant, -not|cant|never be|been? pregnant, -no chance|way .. pregnant, -try .. pregnant, -want to be pregnant
+    -period .. due in|on|next|any|this|tomorrow, -due on period, -expecting period|it|to, -look .. pregnant, -due in .. period`,
+  pregnantForSure: `got|just_got|fell pregnant, i|she .. # week|month pregnant
+    positive .. test|pregnant|clearblue|hpt, test|clearblue|hpt|stick .. positive, 2 pink|blue? line, find out .. pregnant|expecting
+    -positive .. ovulation|opk|covid|chlamydia|hpv|sti|std|herpes|flu|strep, -ovulation|opk|covid|chlamydia|hpv|sti|std .. positive, -get pregnant !and|$|#|last|with|by, -to|can|could|can_i|could_i|you|cant|not get pregnant`,
+  weeksAlong: `#4-42 week, week #5-42, i|she am|is @about? #4-9 month
+    -for|last|lasted|past|in|every|after|within|next|been|take|since|than|until|first|another|of @about? #_to|#_or|#? # week
+    -# week ago|late|old|postpartum|post|after|since|of|before|apart|overdue|off|without|early|long|straight|later|between|on_the
+    -# month late|old|postpartum|post|into|in|off|on|without`,
+  pregnant: `@pregnantSaid|@pregnantForSure|@weeksAlong, @baby .. kick|hiccup`,
+  latePeriod: `@period .. late|overdue|missing|delayed, late|miss|skip .. @period, day|week|month late, i am late
+    no|not .. @period .. since|for|in|yet|this, @period .. not .. come|arrive|start|show|here, @period stop, no @period $, amenorrhea|amenorrhoea`,
+  afterBirth: `postpartum|newborn|lochia|episiotomy|caesarean|cesarean|csection|forceps|ventouse|breastfeed|childbirth|perineum|puerperal
+    give birth, since|after|from .. birth|delivery|labour|labor|baby, post partum|birth|natal|baby|delivery, c section|sec, section scar|wound
+    have|deliver .. baby|son|daughter|twin|boy|girl|little_1 .. ago|last|yesterday|on|in|recently|this|#, just have baby|twin, have baby|twin $|and, delivered
+    @child|boy|girl .. born|arrive, @child .. # day|week|month old, # day|week|month old, new mum|mother|baby, stitches, @child is # day|week|month
+    home from .. maternity|labour, breast feed, nursing, health visitor, birth .. ago|last|yesterday
+    -birth control, -than .. childbirth|birth`,
+  afterLoss: `miscarriage|miscarry|abortion|termination|misoprostol|mifepristone|miso|stillbirth|d_and_c|erpc, lose .. baby|pregnant`,
+  afterProcedure: `surgery|operation|laparoscopy|hysterectomy|biopsy|leep|lletz, egg retrieval|collection, iud|coil|mirena .. fitted|insert|put|place`,
+  losingBaby: `think|might|may|scared|afraid|worried|could .. miscarry|miscarriage|lose_the_baby|lose_my_baby|ectopic, am|is miscarrying, having miscarriage $`,
+  watersGone: `waters|water .. break|burst|pop, waters .. go|leak, amniotic, mucus plug, cord .. out|hang|come`,
+  leaking: `fluid|liquid|water|watery|wet|wetness|clear .. leak|trickle|gush|drip|run|soak|come_out|pour|dribble|down_my
+    leak|trickle|gush|dribble|puddle|damp|fluid, wet myself|pant|knicker|underwear|bed|patch|sheet, @clothes|pad|liner .. wet|soak|drench, soak .. @clothes|pad|liner
+    @urine myself, not @urine, keep .. wet
+    -@breast .. leak, -leak .. milk|colostrum|@breast, -keep|drink|hold .. fluid, -fluid retention|intake`,
+  labour: `contractions|contraction|tightening, in|into|early|preterm|premature labour|labor, urge|need to push, baby .. coming
+    @pain .. every # minute, pressure .. down|pelvis|bum|rectum, come .. in wave`,
+  movement: `move|movement|kick|wriggle|wiggle|squirm|flutter|roll|jab|nudge|activity|active|stir|budge|peep|hiccup|wriggly|lively`,
+  lessMoving: `no|not|never|cant|barely|hardly|less|fewer|reduced|decreased|little|stop|slow|weak|weaker|without|zero|lack .. move|movement|kick|wriggle|wiggle|squirm|flutter|active|activity|stir|budge|peep|wriggly|lively|nudge
+    @movement .. less|fewer|reduced|decrease|slow|slower|stop|weak|weaker|fainter|softer|different|change|down|drop|quiet|quieter|gone|off|sluggish
+    only .. #1-6|few|once|twice .. @movement, @movement .. only|once|twice, @movement .. not .. same|usual|normal|strong|much|frequent
+    not|cant|barely|hardly feel .. @baby|him|her|anything|them|thing, feel nothing
+    @baby|he|she|bump|there .. quiet|quieter|sluggish|slow|slower|still_today|lazy|silent|unusually_still|lethargic
+    @baby|he|she|bump very|so|really|go|too|been|completely|unusually|awfully|totally still, nothing from @baby|him|her
+    usually|normally .. @movement ... nothing|not|but|quiet, kick count ... low|only|nothing|fail|not, @baby|he|she not respond|react
+    cold|ice|sugary|juice|poke|prod ... nothing, no|cant .. heartbeat, last .. feel .. @baby|him|her|@movement, when .. last .. @movement
+    -not|never|cant stop .. move|kick|wriggle|wiggle|squirm, -bowel movement, -@movement .. not stop`,
+  kicks: `kick|fetus, @baby .. move|movement|wriggle|wiggle|active|quiet|quieter|still|sluggish, movement|feel|from .. @baby, no|less|reduced|fewer|decreased movement
+    -kick in, -bowel movement`,
+  swollenFace: `@face|hand|finger .. @swelling, @swelling .. @face|hand|finger, @sudden .. swell|puffy, swell .. @sudden|overnight, ring .. not|cant .. fit|off, cant .. ring .. off|on
+    @face|hand|finger ... swell|puffy|puff|balloon`,
+  highPressure: `high|raised|elevated .. bp|blood_pressure, bp|blood_pressure .. high|raised|elevated|up|spike|#140-260, #140-260 over? #90-160, protein .. @urine, hypertension|preeclampsia|eclampsia`,
+  upperBellyPain: `@pain|band ... under|below|beneath .. rib|ribcage|@breast|bra, upper .. @bellyPain, @pain .. upper|top .. right|@belly, rib .. @pain, upper right, epigastric`,
+  foulLoss: `smell|odour|smelly .. bad|awful|foul|off|rotten|horrible|terrible|strange|weird|funny|disgusting|nasty|death|meat|fishy|vile|gross|wrong|rank|like
+    bad|awful|foul|rotten|horrible|terrible|strange|weird|funny|nasty|offensive|strong|disgusting|fishy .. smell|odour
+    stink|stinky|reek|stench|smelly|pus|putrid|foul|ooze|infected
+    wound|scar|incision|stitches|cut .. red|hot|open|weep|leak|swell|split|burst|apart|angry`,
+};
