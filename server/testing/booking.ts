@@ -41,3 +41,13 @@ export async function addSlot(server: TestServer, professional_id: string, hours
     .returning();
   return slot!;
 }
+
+export const SAMPLE_REASON = 'A sample reason for a visit';
+
+/** A member's request for a new professional's slot. */
+export async function requestedAppointment(server: TestServer, member: Person, hoursAhead = 48) {
+  const professional = await approvedProfessional(server);
+  const slot = await addSlot(server, professional.professionalId, hoursAhead);
+  const { body } = await member.post('/appointments', { slot_id: slot.id, reason: SAMPLE_REASON });
+  return { professional, slot, appointment: body, url: `/appointments/${body.id}` };
+}

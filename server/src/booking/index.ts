@@ -1,12 +1,15 @@
 import { appointmentAt, type Appointment } from '@marea/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Subject } from '../subject';
+import { appointmentRoutes } from './appointmentRoutes';
 import { leaveBooking } from './closing';
+import { professionalRoutes } from './professionalRoutes';
+import { slotRoutes } from './slotRoutes';
 import { appointments, professionals, slots } from './tables';
 
 export const booking: Subject = {
   name: 'booking',
-  routes: [],
+  routes: [professionalRoutes, slotRoutes, appointmentRoutes],
   tables: [
     {
       table: professionals,
