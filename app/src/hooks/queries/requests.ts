@@ -1,0 +1,79 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { isUnreachable } from '@api/errors';
+import { queryKeys } from '@api/queryKeys';
+import * as service from '@api/services/requests';
+import type {
+  AssignedCareRequest,
+  CareRequest,
+  CareRequestKind,
+  CareRequestStage,
+  CareRequestStatus,
+  DeletionRequest,
+  DirectoryFilter,
+  ListedCareRequest,
+  NewCareRequest,
+  Professional,
+} from '@marea/core';
+import { type Pages, usePages } from './usePages';
+
+export function useOwnRequests(kind: CareRequestKind): Pages<ListedCareRequest> {
+  return usePages(queryKeys.careRequests('own', kind), cursor =>
+    service.listOwnRequests(kind, cursor),
+  );
+}
+
+export function useAssignedRequests(stage: CareRequestStage): Pages<AssignedCareRequest> {
+  return usePages(queryKeys.careRequests('assigned', stage), cursor =>
+    service.listAssignedRequests(stage, cursor),
+  );
+}
+
+export function useAllRequests(stage: CareRequestStage): Pages<ListedCareRequest> {
+  return usePages(queryKeys.careRequests('all', stage), cursor =>
+    service.listAllRequests(stage, cursor),
+  );
+}
+
+export function useCandidates(filter: DirectoryFilter): Pages<Professional> {
+  return usePages(queryKeys.professionals('candidates', filter), cursor =>
+    service.listCandidates(filter, cursor),
+  );
+}
+
+export function useDeletions(status: DeletionRequest['status']): Pages<DeletionRequest> {
+  return usePages(queryKeys.deletionRequests(status), cursor =>
+    service.listDeletions(status, cursor),
+  );
+}
+
+/** A refusal refreshes the lists too: it often means that someone else got there first. */
+function useChange<Input, Result>(
+  queryKey: unknown[],
+  mutationFn: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  const refresh = (): Promise<void> => client.invalidateQueries({ queryKey });
+  return useMutation({
+    mutationFn,
+    onSuccess: refresh,
+    onError: error => void (isUnreachable(error) || refresh()),
+  });
+}
+
+export function useSubmitRequest(): UseMutationResult<CareRequest, Error, NewCareRequest> {
+  return useChange(queryKeys.careRequests(), service.submitRequest);
+}
+
+export function useMoveRequest(
+  id: string,
+): UseMutationResult<CareRequest, Error, CareRequestStatus> {
+  return useChange(queryKeys.careRequests(), status => service.moveRequest(id, status));
+}
+
+export function useAssignRequest(id: string): UseMutationResult<CareRequest, Error, string> {
+  return useChange(queryKeys.careRequests(), to => service.assignRequest(id, to));
+}
+
+export function useCompleteDeletion(): UseMutationResult<DeletionRequest, Error, string> {
+  return useChange(queryKeys.deletionRequests(), service.completeDeletion);
+}

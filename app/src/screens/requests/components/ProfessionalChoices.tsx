@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import {
+  Button,
+  ErrorState,
+  ListRow,
+  RowGroup,
+  Segments,
+  Skeleton,
+  Text,
+  TextField,
+} from '@components/ui';
+import { useCandidates } from '@hooks/queries/requests';
+import { common } from '@i18n/common';
+import { assigning } from '@i18n/requests';
+import {
+  type CareRequest,
+  type Professional,
+  PROFESSIONAL_LIMITS,
+  SPECIALTY_FOR_REQUEST,
+} from '@marea/core';
+
+interface ProfessionalChoicesProps {
+  request: CareRequest;
+  onChoose: (professional: Professional) => void;
+}
+
+/** The approved professionals who could take a request, those of its specialty by default. */
+export function ProfessionalChoices({ request, onChoose }: ProfessionalChoicesProps): ReactElement {
+  const specialty = SPECIALTY_FOR_REQUEST[request.kind];
+  const [scope, setScope] = useState<'matching' | 'all'>('matching');
+  const [search, setSearch] = useState('');
+  const pages = useCandidates({
+    specialty: scope === 'matching' ? specialty : undefined,
+    q: search.trim() || undefined,
+  });
+  const choices = pages.items?.filter(
+    ({ id, user_id }) => id !== request.assigned_to && user_id !== request.member_id,
+  );
+  return (
+    <>
+      <Segments
+        label={assigning.scope}
+        options={[
+          { value: 'matching', label: specialty },
+          { value: 'all', label: assigning.everyone },
+        ]}
+        value={scope}
+        onChange={setScope}
+      />
+      <TextField
+        hideLabel
+        icon="search"
+        label={assigning.search}
+        placeholder={assigning.search}
+        maxLength={PROFESSIONAL_LIMITS.search}
+        autoCorrect={false}
+        value={search}
+        onChangeText={setSearch}
+      />
+      {pages.error && <ErrorState error={pages.error} onRetry={pages.refetch} />}
+      {!choices && !pages.error && <Skeleton rows={1} />}
+      {choices?.length === 0 && <Text color="quiet">{assigning.nobody}</Text>}
+      {!!choices?.length && (
+        <RowGroup>
+          {choices.map(professional => (
+            <ListRow
+              key={professional.id}
+              title={professional.name}
+              detail={`${professional.specialties.join(', ')} · ${professional.city}`}
+              onPress={() => onChoose(professional)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {pages.more && (
+        <Button
+          variant="plain"
+          label={common.showMore}
+          busy={pages.loadingMore}
+          onPress={pages.loadMore}
+        />
+      )}
+    </>
+  );
+}

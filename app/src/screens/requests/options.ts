@@ -1,0 +1,5 @@
+import type { Option } from '@components/ui';
+
+export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
+}
