@@ -8,7 +8,7 @@ const FILLERS = stemSet(
   `a an the my her his our their i she am is are was were be been have it its just really so very
    too still even literally all that this feel felt get got gotten keep kept now also actually
    honestly kind sort quite pretty bit little super already completely totally absolutely basically
-   genuinely ever any some own rather seem seriously fucking bloody both`,
+   genuinely ever any some own rather seem seriously fucking bloody both don only much fully become became`,
 );
 const MOST_FILLERS = 5;
 const GAP = 4;

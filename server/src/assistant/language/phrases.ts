@@ -18,7 +18,8 @@ export interface Concept {
   deniable: boolean;
 }
 
-const keyOf = (word: string): string => (/^[a-z]/.test(word) ? stem(word) : word);
+const keyOf = (word: string): string =>
+  /^[a-z]/.test(word) ? stem(word) : word.replace(/^(?=\d)/, '#');
 
 function parseSlot(source: string): Slot {
   if (source === '..' || source === '...') return { kind: 'gap', wide: source === '...' };

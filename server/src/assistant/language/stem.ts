@@ -6,7 +6,7 @@ const WHOLE = new Set(
    hardly shortly lightly lighter lightning tearful hopeful hopefully useful namely ones
    flooring burner sweater generally helpful painless university responsible punched
    contraction contractions waters fainter faintly cutter shaving timing willing breathless
-   attacked forceful wedding weekly sos liter liters ate one lively handful cupful secretion secretions productive
+   attacked forceful wedding weekly discharged sos liter liters ate one lively handful cupful secretion secretions productive
    continuous`.split(/\s+/),
 );
 

@@ -26,8 +26,13 @@ export const redFlags: Wording[] = [
       'Any sexual act without consent is assault, also by a partner, and also during sleep or after drink or drugs. Safety comes first, then care. A hospital or sexual health clinic can treat injuries and help prevent pregnancy and infection, and that works best early.',
     when: `@assaulted, @removedCondom, @touched, @forced + @sexAct, @refused + @wentOn + @person, @refused + @forced
       @refused + @sexAct + @person, @unaware + @sexAct + @person, @undressed + not|cant|no .. remember|memory|idea|recollection|know_how|know_what
-      @undressed + party|drunk|club|stranger|night_out, @person force|pin me|her, @person hold me|her down, @person not take no
-      @person make me|her do, forced to|into .. @sexAct|do, @refused + @person do|did it, @person not stop + cry|hurt + @sexAct`,
+      @undressed + party|drunk|club|stranger|night_out, @person force|pin me|her !to, @person hold me|her down, @person not take no
+      @person make me|her do, forced to|into .. @sexAct|do, @refused + @person do|did it, @person not stop + cry|hurt + @sexAct
+      @unaware + @wentOn + @person, @refused + @wentOn + @sexAct, @unaware + @person do|did|have it|thing|stuff|me, @forced + @wentOn + @person
+      @undressed + wake + pain|sore|bleed + clothes|naked|underwear, hurt|kill|hit|leave me|her if|unless + sex|sleep_with
+      say|threaten ... if i not|did_not + sex|sleep_with|@sexAct + hurt|kill|leave|hit|post|share|fire
+      @person pin|hold me|her to|against|on .. bed|wall|floor|sofa|ground|seat, @person not stop when|even|after|although
+      threaten|say .. hurt|kill .. if ... sex|sleep`,
   },
   {
     key: 'after-birth',
@@ -39,7 +44,8 @@ export const redFlags: Wording[] = [
       'In the year after a pregnancy ends, heavy bleeding, large clots, a fever or a bad-smelling loss needs care straight away. Tell whoever sees you about the pregnancy.',
     when: `@afterBirth|@afterLoss + @fever|@foulLoss|@bigClots|@muchBlood|@veryIll|@fluLike
       @afterBirth|@afterLoss + @bleeding|@protection + heavy|heavier|@pouring|@soaking|@dizzy|@shocked|@quickly|big|large|worse|bright|increase
-      @afterBirth|@afterLoss + @bellyPain + @strong`,
+      @afterBirth|@afterLoss + @bellyPain + @strong
+      @afterBirth|@afterLoss + @bleeding|@protection + @abundant|fast|again_red, @afterBirth + hot + shake`,
   },
   {
     key: 'heavy-bleeding',
@@ -52,12 +58,15 @@ export const redFlags: Wording[] = [
     when: `@muchBlood + -@habitual, @muchBlood + @today, @bigClots, @manyPads
       @soaking|change|swap|empty|new|replace|use|need|another|fresh + @protection + @quickly, @protection @quickly, @soaking + @bleeding|@period + @quickly
       @protection .. not|barely|only last .. @hours + -# hour, @protection .. cant|not keep_up|cope|hold|contain
-      @bleeding|@protection ... @pouring, @pouring ... @bleeding|@protection, @period .. @pouring, flooding + -@habitual + -memory|house|kitchen
+      @bleeding|@protection ... @pouring, @pouring ... @bleeding|@protection, @period .. @pouring, flooding + -@habitual + -inbox|email|memory|house|kitchen|street|road|rain
       @bleeding + @veryHeavy + -@habitual, @bleeding|@period + @veryHeavy + @today|@sudden|ever|never|cant
       @bleeding|@period|@protection + heavy|heavier|@soaking|@muchBlood|clot + @dizzy|@shocked|@confused
       bleed|blood + @dizzy|@shocked, heavy bleed + @today|@sudden|@lasting|help + -@habitual, $ heavy bleed $ + -@habitual
       soak|drench|saturate|bleed_through|flood .. @clothes|@protection + @bleeding|@protection|@period + -@habitual + -sweat
-      @clothes|@protection .. soak|drench|saturate + @bleeding|@protection + -@habitual, @soaking .. @protection and .. @protection|@clothes + -@habitual`,
+      @clothes|@protection .. soak|drench|saturate + @bleeding|@protection + -@habitual, @soaking .. @protection and .. @protection|@clothes + -@habitual
+      @unnamedFlow, @soaking + change + @quickly, @soaking|change|swap|empty + #3-20 time + in #1-5 hour + @protection|@bleeding|@period, @afterProcedure|@afterBirth|@afterLoss + gush|pour|flood, #3-60 .. @protection + @quickly, @soaking|change .. #3-60 + @today + @bleeding|@period|@protection + -@habitual
+      bleed|blood|flow|@protection ... @abundant + -@habitual, @abundant ... bleed|blood|flow + -@habitual, @protection|@clothes + @soaking|drip|wet + @quickly + -sweat|@urine
+      flow ... @pouring, #4-60 .. @protection + @today + wet|@soaking|finish|use|change`,
   },
   {
     key: 'baby-movement',
@@ -128,9 +137,11 @@ export const redFlags: Wording[] = [
     source: medlinePlus('stroke'),
     summary:
       'A sudden severe headache, weakness or numbness on one side, a drooping face, or trouble with speech or sight is an emergency, even if it passes. Minutes matter. Note the time that it began.',
-    when: `@oneSidedWeakness, @speechTrouble, @sightLoss, @blowToHead, stroke|tia|aneurysm + -risk|heat|swim
+    when: `@oneSidedWeakness, @speechTrouble, @sightLoss, @blowToHead, tia|aneurysm, having|have|is_it|is_this|like|mini|be stroke !of
       @headache + @extreme|@sudden|@confused|@stiffNeck|@offBalance|@numb + -heavy @period, @headache + @sightTrouble + -@habitual
-      @sudden + @sightTrouble|@confused|@offBalance|numb|paralysed, @oneSide + numb|weak|paralysed|droop|tingle`,
+      @sudden + @sightTrouble|@confused|@offBalance|numb|paralysed, @oneSide + numb|weak|paralysed|droop|tingle
+      @sudden + cant see|speak|feel|move|hear|remember
+      @sudden + @oneSide|@oneLimb + @face|@limb + -@pain`,
   },
   {
     key: 'clot-signs',
@@ -155,7 +166,9 @@ export const redFlags: Wording[] = [
       @bellyPain + @sudden + @strong|@knifeLike|@oneSide|@vomiting|@dizzy, @pain + @sudden + sharp|@knifeLike + -@painElsewhere
       @rigidBelly + @pain|@fever|@vomiting|rigid|board|touch, @bellyPain + @fever|@shocked, @bellyPain + @oneSide + @vomiting|@dizzy|worse
       @bellyPain + @strong + @unrelieved|@vomiting|@dizzy, something .. @knifeLike .. inside|@belly, like .. stab|knife|rip + @belly|inside
-      knife|stabbed .. @belly, pain + cant .. think|see|function|stop_cry|stop_shake + @strong`,
+      knife|stabbed .. @belly, pain + cant .. think|see|function|stop_cry|stop_shake + @strong
+      @bellyPain + too|so|very much + cant, @pain + @sudden + cant|@strong + -@painElsewhere, @bellyPain + @rigidBelly
+      @pills + scream|writhe|agony|cant_move|cant_stand + still|even|despite`,
   },
   {
     key: 'fainting',
@@ -179,6 +192,8 @@ export const redFlags: Wording[] = [
     when: `@alarm, @violence, @seizure, @headInjury, @cantKeepDown + @vomiting|water|fluid|drink|sip, @driedOut + @vomiting|@diarrhoea
       @fever + @confused|@stiffNeck|@shocked|@foulLoss|@afterProcedure|@veryIll|@dizzy, @fever + @urine|uti|kidney + back|side|flank|@vomiting
       #39.5-42.9|#103-107 + @fever + -@weeksAlong, @afterProcedure + @muchBlood|@veryHeavy|@extreme, @highPressure + #160-260
-      @child + limp|floppy|blue|unresponsive|@fever, @dizzy + @extreme, @confused + @shocked|@vomiting|@dizzy|@veryIll`,
+      @child + limp|floppy|unresponsive|@fever, @dizzy + @extreme, @confused + @shocked|@vomiting|@dizzy|@veryIll
+      @pregnant|@afterBirth + @worry + @today|@sudden|@pain|@lasting, @worry + @sudden, @pregnant + itch|itchy + palm|sole|hand|feet, @pregnant + @sudden + @pain|@nausea|@shocked|@vomiting
+      @sudden + cant + -sleep|@everydayTrouble`,
   },
 ];

@@ -1,5 +1,8 @@
 /** Applied in order to lower-case text, before it is cut into words. */
 export const rewrites: [RegExp, string][] = [
+  [/\bod['’]?e?d\b(?<!odd)|\bod['’]?ing\b/g, 'overdose'],
+  [/\bs\.?a['’]e?d\b/g, 'assaulted'],
+  [/\b(tf|the fuck|the hell|tbh|lol|lmao|lowkey|highkey|ngl|fr|legit|deadass|freaking|frickin)\b/g, ' '],
   [/['’‘ʼ\u200d\ufe0f]/gu, ''],
   [/🩸/gu, ' blood '],
   [/🤰|🫄/gu, ' pregnant '],
@@ -32,6 +35,9 @@ export const rewrites: [RegExp, string][] = [
   [/\b(my|her|him) self\b/g, '$1self'],
   [/\b(can|could) not\b|\b(unable|not able|not been able|impossible|struggling) to\b/g, 'cant'],
   [/\bcan no longer\b/g, 'cant'],
+  [/\bno (fit|can)\b|\bnot (possible|managing) to\b/g, 'cant'],
+  [/\bno (dey|gree)\b/g, 'not'],
+  [/\b(very|big|too|small|well) \1\b/g, 'very $1'],
   [/\bno longer\b/g, 'not'],
   [/\b24\/7\b/g, 'constantly'],
   [/\b(\d\d?) ?\/ ?10\b/g, '$1 out of 10'],
@@ -68,6 +74,11 @@ export const spellings = `
   say: said; tell: told; sleep: slept; stand: stood; throw: thrown threw; begin: began begun; find: found
   feel: felt; keep: kept; get: got gotten; know: knew known; see: saw seen; run: ran; do: did done does
   forget: forgot forgotten; bring: brought; slide: slid; blow: blew blown; wear: wore worn; stick: stuck
+  belly: belle barriga vientre; pain: dard dolor paining; blood: sangre khoon sangue
+  haemorrhage: hemorragia hemorragy hemorrhagia; fever: fiebre bukhar; baby: pikin bebe; dizzy: chakkar mareo mareada giddiness
+  pregnant: embarazada gravida enceinte; breathe: respire respiration saans; movement: halchal; want to: wan
+  contraceptive: anticonceptive anticonceptives ocp ocps; unconscious: senseless behosh; is: dey
+  nothing: nada zilch nothin nuthin; little: lil; time: x; upper right: ruq; lower right: rlq; lower left: llq
   calf: calves calve; foot: feet; knife: knives; baby: bub bubs bubba bby babys babe peanut
   diarrhoea: diarrhea diarhea diarrea diahrea diarreah; fetus: foetus fetal foetal
   boyfriend: bf; doctor: dr doc gp; medicine: meds medication medications

@@ -1,0 +1,78 @@
+import { checkScreen, expect, newMember, openTab, signIn, test } from '../support';
+
+const field = page => page.getByRole('textbox', { name: 'Describe a symptom' });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const sheet = page => page.getByRole('heading', { name: 'Get help now' });
+
+async function openAssistant(page, server) {
+  await signIn(page, await newMember(server.url));
+  await openTab(page, 'Care');
+  await page.getByText('Ask the assistant').filter({ visible: true }).last().click();
+  await expect(field(page)).toBeVisible();
+}
+
+async function send(page, text) {
+  await field(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+test('acceptance check 5: a red flag shows the Emergency sheet first, then educational text', async ({
+  page,
+  server,
+}) => {
+  await openAssistant(page, server);
+  await send(page, 'very heavy bleeding and dizzy');
+  await expect(sheet(page)).toBeVisible();
+  await expect(page.getByText('Call your local emergency services', { exact: true })).toBeVisible();
+
+  await button(page, 'Close').click();
+  await expect(sheet(page)).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Heavy bleeding' })).toBeVisible();
+  await expect(page.getByText('Educational information only')).toBeInViewport();
+  expect(await page.locator('[aria-live=polite]').allInnerTexts()).not.toContainEqual(
+    expect.stringMatching(/you have|[A-Z]\d\d\.\d/i),
+  );
+  await checkScreen(page, 'assistant-red-flag');
+});
+
+test('chips get topics with a source, and lead to the Directory', async ({ page, server }) => {
+  await openAssistant(page, server);
+  await checkScreen(page, 'assistant-empty');
+  await send(page, 'my elbow clicks');
+  await expect(page.getByText('I couldn’t match that')).toBeVisible();
+  await expect(button(page, 'See a professional')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Cramps' }).click();
+  await button(page, 'Send').click();
+  await expect(page.getByRole('heading', { name: 'Period cramps' })).toBeInViewport();
+  await expect(page.getByRole('link', { name: 'Source: MedlinePlus' })).toBeVisible();
+  await expect(sheet(page)).toBeHidden();
+  await checkScreen(page, 'assistant-topic');
+
+  const filtered = page.waitForRequest(/\/professionals\?.*specialty=Gynaecology/);
+  await button(page, 'See a professional').last().click();
+  await filtered;
+});
+
+test('a failed or offline send keeps her words, and Emergency still opens', async ({
+  page,
+  context,
+  server,
+}) => {
+  await openAssistant(page, server);
+  await context.route('**/assistant/match', route => route.fulfill({ status: 500 }));
+  await send(page, 'cramps');
+  await expect(page.getByRole('alert')).toContainText('call your local emergency services');
+  await expect(field(page)).toHaveValue('cramps');
+
+  await context.setOffline(true);
+  await expect(page.getByText('the assistant can’t answer')).toBeVisible();
+  const sent = [];
+  page.on('request', request => request.url().includes('/assistant/') && sent.push(request));
+  await button(page, 'Send').click();
+  await checkScreen(page, 'assistant-offline');
+  await expect(field(page)).toHaveValue('cramps');
+  expect(sent).toEqual([]);
+  await button(page, 'Emergency').filter({ visible: true }).click();
+  await expect(sheet(page)).toBeVisible();
+});
