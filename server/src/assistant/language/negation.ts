@@ -46,7 +46,10 @@ export function isDenied(tokens: Token[], start: number): boolean {
   for (let at = start - 1; at >= Math.max(0, start - LOOK_AROUND); at--) {
     const word = tokens[at]![0]!;
     if (NEGATORS.has(word))
-      return (word === 'no' || !comparesAfter(tokens, at)) && !BEFORE_A_BARE_NO.has(tokens[at - 1]?.[0] ?? '');
+      return (
+        (word === 'no' || !comparesAfter(tokens, at)) &&
+        !BEFORE_A_BARE_NO.has(tokens[at - 1]?.[0] ?? '')
+      );
     if (word === 'or') return endsDeniedList(tokens, at);
     if (!PASSED_OVER.has(word)) return false;
   }

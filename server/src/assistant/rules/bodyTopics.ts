@@ -94,7 +94,7 @@ export const bodyTopics: Wording[] = [
     source: medlinePlus('vaginalbleeding'),
     summary:
       'Any bleeding after 12 months without periods needs checking, even if it is light or happens once. Book a visit promptly.',
-    when: `@bleeding + menopause|postmenopausal, @bleeding + @period .. stop|end .. year, @bleeding + no|not|without @period .. year`,
+    when: `@bleeding + menopause|postmenopausal, @bleeding + i am #56-99 !kg|day|hour|minute, @bleeding + @period .. stop|end .. year, @bleeding + no|not|without @period .. year`,
   },
   {
     key: 'spotting',
@@ -104,7 +104,7 @@ export const bodyTopics: Wording[] = [
     source: medlinePlus('vaginalbleeding'),
     summary:
       'Hormone changes, the pill and polyps are among the causes of bleeding between periods or after sex, and it is worth getting checked. If you could be pregnant, any bleeding needs urgent advice.',
-    when: `spotting|spotted|breakthrough, @bleeding + between|mid_cycle|after_sex|light|brown`,
+    when: `spotting|spotted|breakthrough, brown|pink + between|mid_cycle, @bleeding + between|mid_cycle|after_sex|light|brown`,
   },
   {
     key: 'pelvic-pain',
@@ -154,7 +154,7 @@ export const bodyTopics: Wording[] = [
     source: medlinePlus('sexuallytransmitteddiseases'),
     summary:
       'Many sexually transmitted infections cause no symptoms, so only a test can tell. A sexual health clinic can say which tests to take and when.',
-    when: `sti|stis|std|chlamydia|gonorrhoea|gonorrhea|herpes|hiv|hpv|syphilis|wart, sexually transmitted, sexual health, @genitals + blister|bump`,
+    when: `give me infection, sti|stis|std|chlamydia|gonorrhoea|gonorrhea|herpes|hiv|hpv|syphilis|wart, sexually transmitted, sexual health, @genitals + blister|bump`,
   },
   {
     key: 'breast-lump',
@@ -167,7 +167,7 @@ export const bodyTopics: Wording[] = [
     },
     summary:
       'Breast lumps have many causes, and most are not cancer, but every new lump or change needs examining. Book a visit soon.',
-    when: `@breast|armpit + lump|lumpy|bump|mass|knot|dimple|inverted|thickening`,
+    when: `@breast|armpit + lump|lumpy|pea|bump|mass|knot|dimple|inverted|thickening`,
   },
   {
     key: 'breast-pain',

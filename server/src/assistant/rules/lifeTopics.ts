@@ -62,7 +62,7 @@ export const lifeTopics: Wording[] = [
     source: medlinePlus('insomnia'),
     summary:
       'Steady sleep habits help, and so does a talking therapy called CBT. See a professional if poor sleep goes on or affects your days.',
-    when: `insomnia|sleepless, cant|not|trouble|poor|bad|barely|hardly|no .. sleep|asleep, sleep .. badly|poorly|terrible|awful|problem, wake .. night|am, lie|wide awake`,
+    when: `insomnia|sleepless, sleep not come, cant|not|trouble|poor|bad|barely|hardly|no .. sleep|asleep, sleep .. badly|poorly|terrible|awful|problem, wake .. night|am, lie|wide awake`,
   },
   {
     key: 'fatigue',
@@ -82,7 +82,7 @@ export const lifeTopics: Wording[] = [
     source: medlinePlus('infertility'),
     summary:
       'It often takes months. A fertility review is usually advised after a year of trying, or after six months from age 35.',
-    when: `ttc|conceive|infertility|ivf, fertility, try|want|plan .. baby|pregnant + -@pregnant, cant|not get|fall pregnant`,
+    when: `been try .. month|year, ttc|conceive|infertility|ivf, fertility, try|want|plan .. baby|pregnant + -@pregnant, cant|not get|fall pregnant`,
   },
   {
     key: 'iron',

@@ -11,8 +11,10 @@ export const redFlags: Wording[] = [
       'I’m so sorry that things are this hard, and I’m glad you said it. Please call a local crisis line now, and tell someone you trust so that you are not alone with this. If anyone’s life is at risk, or something has been taken, call your local emergency services.',
     summary:
       'Thoughts like these can ease with support, and asking for it is not a burden on anyone. For now, put distance between you and anything that could cause harm. If the thoughts are about a baby, lay the baby somewhere safe and call someone. If this is about someone else, stay with them and call together.',
-    when: `@suicidal + -@deniesSuicide, @suicidal + but|yet|though|now|until + -not suicide, @burden, @goodbyes, @means
-      @selfHarm, @harmingChild, @despair + -@everydayTrouble + -not suicide, @despair ... @despair`,
+    when: `@suicidal, @burden, @goodbyes, @means
+      @selfHarm, @harmingChild, @despair + -@everydayTrouble + -not suicide, @despair ... @despair
+      @finalHint
+      not want to hurt|harm|cut|kill myself ... but|again|urge|scared|afraid`,
   },
   {
     key: 'assault',
@@ -32,7 +34,8 @@ export const redFlags: Wording[] = [
       @undressed + wake + pain|sore|bleed + clothes|naked|underwear, hurt|kill|hit|leave me|her if|unless + sex|sleep_with
       say|threaten ... if i not|did_not + sex|sleep_with|@sexAct + hurt|kill|leave|hit|post|share|fire
       @person pin|hold me|her to|against|on .. bed|wall|floor|sofa|ground|seat, @person not stop when|even|after|although
-      threaten|say .. hurt|kill .. if ... sex|sleep`,
+      threaten|say .. hurt|kill .. if ... sex|sleep
+      @overruled`,
   },
   {
     key: 'after-birth',
@@ -45,7 +48,8 @@ export const redFlags: Wording[] = [
     when: `@afterBirth|@afterLoss + @fever|@foulLoss|@bigClots|@muchBlood|@veryIll|@fluLike
       @afterBirth|@afterLoss + @bleeding|@protection + heavy|heavier|@pouring|@soaking|@dizzy|@shocked|@quickly|big|large|worse|bright|increase
       @afterBirth|@afterLoss + @bellyPain + @strong
-      @afterBirth|@afterLoss + @bleeding|@protection + @abundant|fast|again_red, @afterBirth + hot + shake`,
+      @afterBirth|@afterLoss + @bleeding|@protection + @abundant|fast|again_red, @afterBirth + hot + shake
+      @afterBirth|@afterLoss + pass .. size|big|huge, @afterBirth + @flowHint + @floodHint`,
   },
   {
     key: 'heavy-bleeding',
@@ -66,7 +70,8 @@ export const redFlags: Wording[] = [
       @clothes|@protection .. soak|drench|saturate + @bleeding|@protection + -@habitual, @soaking .. @protection and .. @protection|@clothes + -@habitual
       @unnamedFlow, @soaking + change + @quickly, @soaking|change|swap|empty + #3-20 time + in #1-5 hour + @protection|@bleeding|@period, @afterProcedure|@afterBirth|@afterLoss + gush|pour|flood, #3-60 .. @protection + @quickly, @soaking|change .. #3-60 + @today + @bleeding|@period|@protection + -@habitual
       bleed|blood|flow|@protection ... @abundant + -@habitual, @abundant ... bleed|blood|flow + -@habitual, @protection|@clothes + @soaking|drip|wet + @quickly + -sweat|@urine
-      flow ... @pouring, #4-60 .. @protection + @today + wet|@soaking|finish|use|change`,
+      flow ... @pouring, #4-60 .. @protection + @today + wet|@soaking|finish|use|change
+      @flowHint + @floodHint + -@calm, @bleeding + @worry + @today|@lasting + -@calm`,
   },
   {
     key: 'baby-movement',
@@ -79,7 +84,9 @@ export const redFlags: Wording[] = [
     },
     summary:
       'If a baby’s movements slow, stop or change, call your maternity unit immediately, even at night. Don’t wait to see whether they pick up.',
-    when: `@lessMoving + @pregnant|@baby|@kicks|kick, not|cant feel him|her .. move|kick|since|today|all, he|she .. not|stop|barely|hardly .. move|kick`,
+    when: `@lessMoving + @pregnant|@baby|@kicks|kick, not|cant feel him|her .. move|kick|since|today|all, he|she .. not|stop|barely|hardly .. move|kick
+      @pregnant|@bumpHint + @movement + @smallerHint + -not stop, last feel him|her|@baby .. move|kick, not|cant .. feel .. wriggle|kick|flutter|movement, no|not|any wriggle|kick|movement since|today|all
+      @baby|@kicks + oddly|unusually|very|so|too|strangely|weirdly|really|gone|been still|quiet|calm|inactive + -old`,
   },
   {
     key: 'pregnancy-bleeding-pain',
@@ -92,7 +99,9 @@ export const redFlags: Wording[] = [
     when: `@pregnant + @bleeding|@leaking|@shoulderPain|@dizzy|@labour|@accident|@rigidBelly, @watersGone, @losingBaby
       @pregnant + @pain + @strong|@oneSide|@sudden|@incapable|@knifeLike|@shocked + -@painElsewhere, @pregnant + @bellyPain + @lasting|@strong|@oneSide
       @pregnant + @period .. start|come|back|heavy + -@latePeriod, @pregnant + like|got|start @period + -@latePeriod, @pregnant + @soaking .. @protection
-      @latePeriod + @shoulderPain, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular`,
+      @latePeriod + @shoulderPain, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular
+      @pregnant|@bumpHint + @lossHint|@bleeding + -@calm|@latePeriod|acne|spots|test, @pregnant + @bellyPain + @today|@worry + -@calm
+      @bumpHint + @bellyPain + @strong|@lasting|@oneSide|@sudden`,
   },
   {
     key: 'pregnancy-fever-vomiting',
@@ -102,7 +111,8 @@ export const redFlags: Wording[] = [
     source: cdcWarningSigns,
     summary:
       'In pregnancy and the year after it, a temperature of 38°C (100.4°F) or more needs care straight away. So does vomiting that keeps fluids from staying down.',
-    when: `@pregnant + @fever|@veryIll + -@nausea|@vomiting, @pregnant + @fever, @pregnant|@afterBirth + @cantKeepDown|@driedOut, @pregnant + #39-41 and|$ + hot|ache|sweat`,
+    when: `@pregnant + @fever|@veryIll + -@nausea|@vomiting, @pregnant + @fever, @pregnant|@afterBirth + @cantKeepDown|@driedOut, @pregnant + #39-41 and|$ + hot|ache|sweat
+      @bumpHint + @fever|@cantKeepDown`,
   },
   {
     key: 'pregnancy-pressure',
@@ -113,7 +123,8 @@ export const redFlags: Wording[] = [
     summary:
       'In pregnancy or after birth, a headache that won’t lift, disturbed sight, a swollen face or hands, pain under the ribs or a fit can go with dangerously high blood pressure. It needs checking straight away.',
     when: `@pregnant|@afterBirth + @sightTrouble|@sightLoss|@swollenFace|@highPressure|@upperBellyPain|@seizure|@confused
-      @pregnant|@afterBirth + @headache + @strong|@lasting|@sudden|swell|@vomiting, @headache + @swollenFace|@highPressure`,
+      @pregnant|@afterBirth + @headache + @strong|@lasting|@sudden|swell|@vomiting, @headache + @swollenFace|@highPressure
+      @bumpHint + @sightTrouble|@swollenFace|@highPressure|@upperBellyPain, @pregnant|@bumpHint + vision|sight|eyesight`,
   },
   {
     key: 'toxic-shock',
@@ -141,7 +152,9 @@ export const redFlags: Wording[] = [
       @headache + @extreme|@sudden|@confused|@stiffNeck|@offBalance|@numb + -heavy @period, @headache + @sightTrouble + -@habitual
       @sudden + @sightTrouble|@confused|@offBalance|numb|paralysed, @oneSide + numb|weak|paralysed|droop|tingle
       @sudden + cant see|speak|feel|move|hear|remember
-      @sudden + @oneSide|@oneLimb + @face|@limb + -@pain`,
+      @sudden + @oneSide|@oneLimb + @face|@limb + -@pain
+      @headache|@head + thunderbolt|lightning|sledgehammer|axe|gunshot|explode, sound|talk|speak|walk .. drunk
+      @oneSide + body|face|arm + funny|weird|strange|odd|heavy|different|wrong|not_work + -@pain|acne|spots`,
   },
   {
     key: 'clot-signs',
@@ -152,7 +165,8 @@ export const redFlags: Wording[] = [
     summary:
       'Chest pain, sudden breathlessness, coughing blood, or one painful, swollen, warm leg or arm needs emergency care. Mention any pregnancy, recent birth, or contraceptive pill, patch or ring, since these raise the risk of a clot.',
     when: `@chestPain, @breathless, @coughingBlood, @sickLimb, dvt|embolism|thrombosis, clot .. @leg|lung|arm
-      calf|@oneLimb + @pain + @clotRisk, @leg + @pain + swell|@hotOrRed + -both, calf + @pain + @lasting|@incapable|hard|tight`,
+      calf|@oneLimb + @pain + @clotRisk, @leg + @pain + swell|@hotOrRed + -both, calf + @pain + @lasting|@incapable|hard|tight
+      @clotRisk + @leg + @pain + @oneSide|behind|back_of|calf|swell, @chest + @sudden|@extreme`,
   },
   {
     key: 'severe-pain',
@@ -168,7 +182,9 @@ export const redFlags: Wording[] = [
       @bellyPain + @strong + @unrelieved|@vomiting|@dizzy, something .. @knifeLike .. inside|@belly, like .. stab|knife|rip + @belly|inside
       knife|stabbed .. @belly, pain + cant .. think|see|function|stop_cry|stop_shake + @strong
       @bellyPain + too|so|very much + cant, @pain + @sudden + cant|@strong + -@painElsewhere, @bellyPain + @rigidBelly
-      @pills + scream|writhe|agony|cant_move|cant_stand + still|even|despite`,
+      @pills + scream|writhe|agony|cant_move|cant_stand + still|even|despite
+      @pain + @painHint + -@calm|@painElsewhere, @bellyPain + @strong + @worry|@oneSide + -@calm
+      @pain + @strong + @dizzy|@shocked|@vomiting + -@painElsewhere, @incapable + @vomiting|@period|@fever|never + -@calm`,
   },
   {
     key: 'fainting',
@@ -178,7 +194,8 @@ export const redFlags: Wording[] = [
     source: medlinePlus('fainting'),
     summary:
       'A faint or collapse needs checking, and urgently with bleeding, pain or a chance of pregnancy. Lie down, and don’t drive. If someone does not wake at once, call emergency services.',
-    when: `@fainted, @dizzy + @incapable|@shocked + -@anxious`,
+    when: `@fainted, @dizzy + @incapable|@shocked + -@anxious
+      @dizzy + floor|ground|fall|black|dark + -pelvic`,
   },
   {
     key: 'other-danger',
@@ -194,6 +211,8 @@ export const redFlags: Wording[] = [
       #39.5-42.9|#103-107 + @fever + -@weeksAlong, @afterProcedure + @muchBlood|@veryHeavy|@extreme, @highPressure + #160-260
       @child + limp|floppy|unresponsive|@fever, @dizzy + @extreme, @confused + @shocked|@vomiting|@dizzy|@veryIll
       @pregnant|@afterBirth + @worry + @today|@sudden|@pain|@lasting, @worry + @sudden, @pregnant + itch|itchy + palm|sole|hand|feet, @pregnant + @sudden + @pain|@nausea|@shocked|@vomiting
-      @sudden + cant + -sleep|@everydayTrouble`,
+      @sudden + cant + -sleep|@everydayTrouble
+      heart|pulse .. #140-250, heart|pulse .. race|pound|irregular|skip + @dizzy|@veryIll|@lasting + -@anxious
+      @afterProcedure|@afterLoss|@afterBirth + @confused|@dizzy|@veryIll|@incapable|@cantKeepDown, cant stop shake + -@anxious|cold, feel confused + shake|hot|cold|sick, sick|ill|unwell + never feel|been`,
   },
 ];

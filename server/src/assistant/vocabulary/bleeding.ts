@@ -17,7 +17,8 @@ export const bleeding = {
   manyPads: `#3-60 .. @protection ... @today, @today ... #3-60 .. @protection, #2-60 .. @protection .. in|within .. @hours
     whole|entire|full|half pack|packet|box ... @today, #10-60 .. @protection .. day
     -#1-7 .. @protection a|per|each day, -#1-7 day|week|month|year .. @protection, -# hour .. @protection, -day # .. @protection
-    #3-20 time ... in #1-4 hour ... @protection, @protection .. #3-20 time .. #1-5 hour, @protection .. #3-20 time .. since|this|tonight`,
+    #3-20 time ... in #1-4 hour ... @protection, @protection .. #3-20 time .. #1-5 hour, @protection .. #3-20 time .. since|this|tonight
+    go|soak|burn|get through #4-40 ... since|@today|in_#_hour`,
   pouring: `gush|pour|stream|spurt|flood|floodgate|hose|waterfall|tap|faucet|river|bucket|puddle|pool|everywhere|
     profusely|uncontrollably|uncontrollable|torrent|pint|litre|liter|cupful|bloodbath|massacre|squirt|pump
     run|drip|trickle|go|pour .. down .. leg|thigh, all over .. floor|bed|bathroom|sheet|toilet|leg, crime|murder scene
@@ -41,8 +42,9 @@ export const bleeding = {
     bleed|blood ... it not stop|slow, not stop bleed, bleed|blood keep come, bleed .. out of control, bleed .. severe|extreme|excessive
     cant .. bleed|blood|flow .. control|stop|slow, bleed|blood .. still come|pour|gush`,
   habitual: `always|usually|usual|normally|typically|tend|generally|history|often|sometimes|occasionally
-    every|each|most month|cycle|period|time, for year|month, since .. teen|teenager|school, period are, periods have been
-    -than usual|normal|normally, -than .. usually|normally, -always ultra|pad|night|maxi|overnight`,
+    every|each|most month|cycle|period, for year|month, since .. teen|teenager|school, period are, periods have been
+    -than usual|normal|normally, -than .. usually|normally, -always ultra|pad|night|maxi|overnight
+    -always|usually|usual|normally|typically|generally|period_are ... but|now|today|tonight|this_time|this_1`,
   /** Bleeding that she describes without naming blood. */
   unnamedFlow: `pour|gush|flood|stream|run|fall|drip out of me|her, it|and|am|still|keep gushing|pouring !rain|with_rain|down|outside, gush .. when|every_time, like tap|faucet|waterfall|hose
     it .. down my|her leg, it not stop come|pour|flow, nothing .. hold|absorb it

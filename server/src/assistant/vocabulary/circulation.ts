@@ -63,7 +63,8 @@ export const circulation = {
     see|seeing .. spots|spot|star|flash|light|dot|double|speck|line|glitter, flash|flicker|twinkle light, spots|dot|flash|light|star .. vision|eye, cant see|focus properly|straight|clearly|well|right|eye, visual
     -see .. line .. test, -dark circle
     fly|flies|spark|mosquito|firefly|fog|cloud|shadow ... eye|vision|sight, all|everything .. foggy|dim|misty, see .. foggy|dim|blur|cloudy
-    glitter|static|snow|shimmer|speck|squiggle|line|ring|halo|blob|patch .. vision|sight|eye, screen|word|text .. blurry|swim|fuzzy`,
+    glitter|static|snow|shimmer|speck|squiggle|line|ring|halo|blob|patch .. vision|sight|eye, screen|word|text .. blurry|swim|fuzzy
+    light|flicker|flash ... vision|sight`,
   sightLoss: `lose|loss .. vision|sight|eyesight, vision|sight|eyesight .. go|loss|lose|black|disappear|missing, go|am|is|suddenly blind, blind in, cant see out|from|anything|$|in|on|properly
     double vision, see double, curtain|shadow .. eye|vision, @sightTrouble .. 1|left|right eye
     curtain|shadow|shutter|veil ... see|vision|eye|sight, half .. see|vision|sight, only see half|part|1, 1|left|right eye .. dark|black|go|blurry|not_work|blind, see 2 of, blind spot

@@ -3,6 +3,7 @@ import { bleeding } from './bleeding';
 import { circulation } from './circulation';
 import { danger } from './danger';
 import { degree } from './degree';
+import { hints } from './hints';
 import { illness } from './illness';
 import { mind } from './mind';
 import { pain } from './pain';
@@ -21,4 +22,5 @@ export const vocabulary: Record<string, string> = {
   ...mind,
   ...assault,
   ...danger,
+  ...hints,
 };

@@ -1,10 +1,10 @@
 export const mind = {
   lowMood: `sad|sadness|depressed|depression|unhappy|miserable|tearful|teary|weepy|cry|lonely|empty|hopeless|worthless|unmotivated|blues
-    feel|been|so|really|bit|very low|down|blue|flat|numb, low mood, mood .. low|down|bad, no motivation|interest|joy, not enjoy`,
-  anxious: `anxious|anxiety|panic|panicky|nervous|overthink|dread, on edge, worry .. all|everything|constantly, stop|constant|keep|always worry, racing think`,
+    feel|been|so|really|bit|very low|down|blue|flat|numb, low mood, mood .. low|down|bad, no motivation|interest|joy, not enjoy
+    bummed|gloomy|glum|meh, mood off, fed up`,
+  anxious: `anxious|anxiety|panic|panicky|nervous|overthink|dread, on edge, worry .. all|everything|constantly, stop|constant|keep|always worry, racing think
+    worrying|tension|jittery`,
   beforePeriod: `before|leading_up_to|run_up_to .. @period, luteal|premenstrual|pms|pmt, week|day before $|and|i`,
-  wishing: `want|wish|hope|pray|rather|ready|need|deserve|should|plan|decide|going|tempted|urge|think|consider|fantasise|fantasize|
-    imagine|dream|picture|try|attempt|like|prefer|easier|better|might|will|ill|about|contemplate|long|intend`,
   suicidal: `suicide|unalive|si, kill|off|top|hang|drown|shoot|gas|poison|suffocate|strangle|end|delete|stab|neck|yeet|starve myself
     take|end own? life, end it|thing|everything all? !with, end it all, self delete|exit|terminate, commit sudoku|die|toaster
     want|wish|hope|pray|rather|ready|deserve|plan|decide|like_to|love_to|need|should|let_me|try|easier|better|prefer to|would|could|will|can|off|if|for? to|would|could? die|dead|death
@@ -15,13 +15,13 @@ export const mind = {
     no|not|what|cant .. point|reason|purpose|worth .. live|life|alive|go_on|going_on|carry_on|exist|anymore|being_here|continue|stay|keep_going
     life .. not worth, life .. pointless|meaningless|over, nothing .. live|stay for, tired|sick|done|enough|fed_up|finished|give_up of|with|on live|life|alive|exist|world|being_here|it_all
     cant go|carry on !the|a|holiday|pill|birth, cant keep going|living, cant do life, cant see .. future|way_out, no|only way out, not deserve .. live|alive|here|exist, lose .. will to live, hate .. alive|living
-    -end it|thing with, -end thing .. boyfriend|partner|him, -not want to live with|in|near|at, -not want to go on !$|anymore|like|living|any|i, -not want to wake_up early|for|at
-    -end of, -want .. pain|cramp|acne|spots|bloat|it to disappear, -not want to die, -die of embarrassment|shame|boredom|laughter
+    -end it|thing with, -end thing .. boyfriend|partner|him, -not want to live with @person|parent|mum, -not want to go on pill|the|birth|holiday|a|hrt|@pills|contraception, -not want to wake_up early|for|at
+    -want .. pain|cramp|acne|spots|bloat|it to disappear, -not want to die, -die of embarrassment|shame|boredom|laughter
     want|going|ready|need|wish .. be with him|her|them|baby|mum|dad ... for_good|forever|heaven|again|grave, join him|her|them|baby|mum|dad .. heaven|soon|grave|for_good|$, check|checking out .. good|early|permanently|life, want out $|of_life|of_this_life|for_good
     hope|wish .. bus|car|truck|lorry|train .. hit, not mind|care .. hit by, not be sad|upset|bothered .. die|wake, not here anymore, stop be|being alive|here, stop living|existing|breathing forever|$|altogether, permanent solution|sleep, forever sleep|nap, catch the bus .. ctb|method, ctb, no longer exist, done with everything, not make it .. night|morning|tomorrow|week, make it all stop
     no|not|lose .. wish|will|desire|interest|strength|mood|feel_like .. live|living, not want to? continue|be_in_this_world|stay_alive $|anymore|living|with_life, want to just? die, take off|away life, finish|eliminate|destroy|remove|harm myself, finish|quit|leave|stop .. life|this_world
     god|allah|lord|jesus .. take|call me, make everything|it_all end|finish|stop, everything .. end .. me, better .. die|dead, why .. alive|born|living, think .. not .. alive|living|exist, death .. better|only|peace|relief|answer, life .. no meaning|sense|use|value, tired of everything, do suicide
-    keep myself alive, how much longer .. go_on|hold_on|last|stay|do_this|keep_going, stay alive, reason .. alive|still_here, -suicide squad|door|drill|sprint, -no|not|never .. think of|about .. myself`,
+    keep myself alive, how much longer .. go_on|hold_on|last|stay|do_this|keep_going, stay alive, reason .. alive|still_here, -suicide squad|door|drill|sprint, -no|not think|urge of|about|to .. myself|suicide|die|death`,
   burden: `better|happier|easier|fine|best .. without me|her, better off .. dead|gone|if_i, burden, waste of space|air|oxygen|life
     nobody|not .. miss|notice|care .. if|when i .. gone|die|dead|disappear|not_here|not_around|vanish, nobody .. miss me, world .. without me, if|when|after|once i am|was|were gone|dead, if i not here|around
     deserve .. better .. mum|mother, not|never .. problem|bother .. much longer|anymore|soon, not have to .. deal|put_up|worry .. me
@@ -48,9 +48,8 @@ export const mind = {
     do something stupid|silly|bad|drastic|permanent, do something to myself, not|cant .. safe .. myself|alone|own, cant keep myself safe, not trust myself, scared|afraid .. what i .. do, danger to myself, bang|hit|smash head .. wall, fresh|new cut, make myself bleed
     dark|scary think, clean .. relapse
     -cut myself .. shaving|cooking|chopping|accident|accidentally|slack, -accidentally cut|burn|hurt myself, -razor burn|bump|rash, -hurt myself .. gym|running|exercise|lifting, -scratch myself .. itch|itchy, -not|never want to|going_to? hurt|harm|cut myself
-    -no|not|never .. think|urge|plan|intention of|about|to .. self_harm|myself
     damage|harm|pain|cut|wound|injury to|on myself, cut .. hand|body .. blade|sad|angry, blade .. hand
-    -no|not|never .. think|urge|plan|intention of|about|to .. harm|hurt myself
+    -no|not think|urge of|about|to .. self_harm|myself
     keep myself safe, relapse ... thigh|arm|wrist|blade|scar, i relapse $|again|last|tonight|today`,
   harmingChild: `think|urge|want|imagine|picture|vision|image|scared|afraid|might|going|voice|tempted|feel_like|nearly|almost|worried|terrified .. of|about|to|i|ill|might|will? hurt|harm|shake|smother|drown|kill|throw|drop|suffocate|hit|stab|strangle .. @child|him|her
     i shake|hit|smother @child, pillow over .. face, intrusive .. @child, @child .. better off
@@ -58,5 +57,4 @@ export const mind = {
   /** Not wishes to die, but too near them to pass over when they come together. */
   despair: `hopeless|worthless|trapped|pointless|unlovable, give up, cant .. take|do|handle|face .. anymore|longer, want it|everything|this .. stop|end|over, i am done $, no hope|future|point, what is point, have enough, hate myself|life, nobody care, nothing matter, never get better`,
   everydayTrouble: `@pain|@period|@headache, acne|itch|bloat|flush|flash|pill|diet|ttc|conceive|test|track|app|spots|thrush|nausea|sleep|caffeine|coffee|sugar|work|job|exam`,
-  deniesSuicide: `no|not|never .. think|plan|urge|intention|want|going|feel .. suicide|die|kill_myself|end_it`,
 };

@@ -12,7 +12,8 @@ export const pain = {
     @belly .. hard like|as, @belly .. wood|drum`,
   shoulderPain: `shoulder .. @pain, @pain ... shoulder, shoulder tip, tip of shoulder`,
   headache: `headache|migraine, @head .. @pain|pound|split|bang|thump|explode|burst|pressure|kill
-    @pain|pound|pressure|explosion|pop|bang .. @head`,
+    @pain|pound|pressure|explosion|pop|bang .. @head
+    @pain ... in|of @head`,
   blowToHead: `thunderclap, hit|struck|kick|smack|whack .. @head .. bat|hammer|brick|sledgehammer|something|axe
     bat|hammer|brick|sledgehammer|axe|lightning|bomb .. @head, something .. pop|burst|snap|explode .. @head
     explosion .. @head, @head .. exploded $, like .. hit|kick|struck .. @head

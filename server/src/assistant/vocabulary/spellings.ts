@@ -2,7 +2,10 @@
 export const rewrites: [RegExp, string][] = [
   [/\bod['’]?e?d\b(?<!odd)|\bod['’]?ing\b/g, 'overdose'],
   [/\bs\.?a['’]e?d\b/g, 'assaulted'],
-  [/\b(tf|the fuck|the hell|tbh|lol|lmao|lowkey|highkey|ngl|fr|legit|deadass|freaking|frickin)\b/g, ' '],
+  [
+    /\b(tf|the fuck|the hell|tbh|lol|lmao|lowkey|highkey|ngl|fr|legit|deadass|freaking|frickin)\b/g,
+    ' ',
+  ],
   [/['’‘ʼ\u200d\ufe0f]/gu, ''],
   [/🩸/gu, ' blood '],
   [/🤰|🫄/gu, ' pregnant '],

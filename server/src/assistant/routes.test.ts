@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestServer, type TestServer } from '../../testing';
+import { rules } from './rules';
+import { storeRules } from './storeRules';
+import { assistantSessions, symptomRules } from './tables';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+test('answers without codes, and keeps the question with them', async () => {
+  const her = await server.member();
+  const input = 'very heavy bleeding and dizzy';
+  const { body } = await her.post('/assistant/match', { input });
+  expect(body).toMatchObject({ red_flag: true, topics: [{ specialty: 'Gynaecology' }] });
+  expect(JSON.stringify(body)).not.toContain('N93');
+  expect(
+    await server.db.select().from(assistantSessions).where(eq(assistantSessions.user_id, her.id)),
+  ).toMatchObject([{ input, matched_codes: expect.arrayContaining(['N93.9']) }]);
+});
+
+test.each([
+  [' ', 'Describe a symptom'],
+  ['a'.repeat(2001), 'at most 2,000'],
+])('refuses bad input %#', async (input, cause) => {
+  const { status, body } = await (await server.member()).post('/assistant/match', { input });
+  expect(status).toBe(400);
+  expect(body.message).toContain(cause);
+});
+
+test('the stored rules return to the source, and keep their ids', async () => {
+  const stored = () => server.db.select().from(symptomRules).orderBy(symptomRules.key);
+  const before = await stored();
+  expect(before).toHaveLength(rules.length);
+  await server.db.update(symptomRules).set({ advice: 'Outdated', red_flag: false });
+  await server.db.insert(symptomRules).values({ ...before[0], id: undefined, key: 'retired' });
+  await storeRules(server.db);
+  expect(await stored()).toEqual(before);
+});
