@@ -116,6 +116,18 @@ test('typos are corrected, and real words are not', () => {
   expect(['several pains', 'i painted today', 'pregnant and blending'].filter(flagged)).toEqual([]);
 });
 
+test.each([
+  'trying a new pill and spotting',
+  'multiple days of spotting',
+  'trapped wind',
+  'my pants feel tight',
+  'i sleep on my left side',
+  'the nurse said my discharge smells off',
+  'super tired, i need a nap every hour',
+])('a shared stem raises no alarm: %s', text => {
+  expect(keys(text).filter(key => rules.find(rule => rule.key === key).redFlag)).toEqual([]);
+});
+
 test('every concept that is named exists, and every concept is used', () => {
   const sources = [...Object.values(vocabulary), ...rules.map(rule => rule.when)].join('\n');
   const named = new Set(sources.match(/(?<=@)[a-zA-Z]+/g));

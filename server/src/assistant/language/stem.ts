@@ -7,7 +7,8 @@ const WHOLE = new Set(
    flooring burner sweater generally helpful painless university responsible punched
    contraction contractions waters fainter faintly cutter shaving timing willing breathless
    attacked forceful wedding weekly discharged sos liter liters ate one lively handful cupful secretion secretions productive
-   continuous`.split(/\s+/),
+   continuous literally nursing supers overnights ultras insides fits chills slumped jerking
+   panting winded`.split(/\s+/),
 );
 
 export const stem = (word: string): string => (WHOLE.has(word) ? word : stemmer(word));

@@ -45,14 +45,15 @@ export const circulation = {
   clotRisk: `pill|patch|ring|nuvaring|yasmin|yaz|microgynon|rigevidon|evra|xulane|sprintec|marvelon|cilest|gedarel|loestrin|contraceptive|
     contraception|estrogen|oestrogen|hrt|bc|flight|flew|plane|haul|birth_control|long_drive|@pregnant|@afterBirth|@afterProcedure`,
   numb: `numb|numbness|weak|weakness|tingle|tingly|paralysed|limp|floppy|dead|heavy|useless|pins_and_needles, no|lose .. feeling|sensation|strength|grip
-    no power|force|life, power .. go|gone, asleep|sleeping|drag|stiff_and`,
+    no power|force|life, power .. go|gone, drag`,
   oneSidedWeakness: `@oneSide|@oneLimb|arm|@face .. @numb, @numb .. @oneSide|@oneLimb|arm|face, @oneSide .. @limb|face|body .. @numb
     @face .. droop|droopy|drop|lopsided|crooked|uneven|wonky|sag|slack|twisted|frozen|fall|slump|slide, droop|droopy|lopsided|crooked|wonky|uneven .. @face
     cant .. lift|raise|move|feel|use|control .. arm|hand|leg|@oneSide|@face, @limb|@oneSide|@face .. not|stop .. work|move|lift|respond, drag .. leg|foot, cant smile|grip
     -eye .. heavy, -eye drop, -dead .. eye, -eyelid .. heavy
     keep drop .. left|right|1 hand, dribble|drool .. @oneSide, half .. face|body|mouth .. not|strange|funny|weird, -numb .. dentist|filling|injection
     face|mouth|smile|lip .. to|on 1|left|right side !of, mouth|face|smile|lip .. bent|bend|twist|deviate|turn|pull|shift|tilt, paralysed, cant hold .. glass|cup|pen|phone|thing|anything|spoon, @oneLimb ... not work|move|obey|respond, -sleep paralysed
-    -jaw drop`,
+    -jaw drop
+    face|arm is|go|fall sleeping|asleep`,
   speechTrouble: `slur|slurry|garbled|gibberish|aphasia, word|speech|sentence .. jumbled|muddled|wrong|scrambled|mixed|weird|funny|strange|nonsense|off|mush
     cant|trouble|difficulty|struggle|hard .. speak|talk|get_words|form_words|find_words|get_my_words|find_my_words|get_the_words|form_a_sentence !to|about|with
     word .. not .. come|make, sound drunk, talk|speak funny|weird|strangely|nonsense, cant understand .. say|people|word

@@ -35,7 +35,8 @@ export const degree = {
     -pelvic floor, -scream at, -want to scream, -could scream
     cant get off|up .. floor|toilet|loo, cant get up, cant get out of bed .. pain, stop me|her .. track, take|knock .. breathe|wind away|out, bite|biting .. pillow|towel, cant .. lie|keep|sit still, cant .. comfortable .. any, rock back, carry me|her, drop me|her
     fold|bent in 2, roll .. floor|bed|ground, cant waka|sit|rise|lie|turn|get_out, cry|shout|weep .. pain
-    fold .. 2|half`,
+    fold .. 2|half
+    double up $|and|with|in|from`,
   oneSide: `1|left|right .. side|sided|half, half of? face|body, on left|right, lower left|right, unilateral`,
   oneLimb: `1|left|right of? lower|upper? @limb, calf|leg .. than .. other, @leg .. other 1|@leg, behind knee`,
   swelling: `swell|puffy|puff|puffed|balloon|bloated_face|oedema|edema|fat|bigger|larger|huge|thicker|enormous

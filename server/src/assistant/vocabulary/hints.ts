@@ -7,7 +7,7 @@ export const hints = {
   floodHint: `relentless|unstoppable|endless|torrential|mattress|drain|mug|jug|bin_bag|ridiculous|alarming|frightening|sheets_twice
     load|lot|ton|mass|cup|bowl|glass of blood|clot, leak|run|drip .. leg|floor, within .. hour|minute, sit|lie|stand .. shower|bath|toilet
     that|this|so heavy, on my #5-30, ear .. ring, never .. like this, not slow|let_up|ease, cant keep up, size of, keep come, all night
-    cant leave|stand_up|get_up, through .. #3-30, through everything|both, never .. much|heavy, scared .. much|amount, more than ever, getting heavier, heavier .. hour|minute, rag|bath_towel|nappy`,
+    cant leave|stand_up|get_up, through .. #3-30, through everything|both, never .. much|heavy, scared .. much|amount, more than ever, getting heavier, heavier .. hour|minute, bath towel`,
   painHint: `yell|yelp|groan|moan|sob|shake|retch|gasp|dreadful|frightening|terrifying|hospital|switch|lightning|thunderbolt
     hand and knee, cant put|bend|lie|sit|drive|lift|cough|touch|turn|think|function|cope|get_to, never .. before|like|this, come on like, cry .. hour, worse .. minute|hour
     so bad|strong|much|sharp i|that|she, see star, cold sweat, sweat .. pain, grey|white|pale, wake .. scream|cry, not normal, cant bear, hold|clutch|grip .. @belly|wall|sink`,

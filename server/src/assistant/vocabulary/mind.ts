@@ -5,7 +5,7 @@ export const mind = {
   anxious: `anxious|anxiety|panic|panicky|nervous|overthink|dread, on edge, worry .. all|everything|constantly, stop|constant|keep|always worry, racing think
     worrying|tension|jittery`,
   beforePeriod: `before|leading_up_to|run_up_to .. @period, luteal|premenstrual|pms|pmt, week|day before $|and|i`,
-  suicidal: `suicide|unalive|si, kill|off|top|hang|drown|shoot|gas|poison|suffocate|strangle|end|delete|stab|neck|yeet|starve myself
+  suicidal: `suicide|unalive, kill|off|top|hang|drown|shoot|gas|poison|suffocate|strangle|end|delete|stab|neck|yeet|starve myself
     take|end own? life, end it|thing|everything all? !with, end it all, self delete|exit|terminate, commit sudoku|die|toaster
     want|wish|hope|pray|rather|ready|deserve|plan|decide|like_to|love_to|need|should|let_me|try|easier|better|prefer to|would|could|will|can|off|if|for? to|would|could? die|dead|death
     think|dream|fantasise|fantasize|obsess about|of death|die|dead, way|how .. to die, if i die|dead .. care|notice|miss|better, not care|mind if .. die|live|wake
@@ -55,6 +55,7 @@ export const mind = {
     i shake|hit|smother @child, pillow over .. face, intrusive .. @child, @child .. better off
     -it|this|that|sex|coffee|caffeine|medicine|@pills .. hurt|harm .. @child`,
   /** Not wishes to die, but too near them to pass over when they come together. */
-  despair: `hopeless|worthless|trapped|pointless|unlovable, give up, cant .. take|do|handle|face .. anymore|longer, want it|everything|this .. stop|end|over, i am done $, no hope|future|point, what is point, have enough, hate myself|life, nobody care, nothing matter, never get better`,
+  despair: `hopeless|worthless|trapped|pointless|unlovable, give up, cant .. take|do|handle|face .. anymore|longer, want it|everything|this .. stop|end|over, i am done $, no hope|future|point, what is point, have enough, hate myself|life, nobody care, nothing matter, never get better
+    -trapped wind|gas|nerve`,
   everydayTrouble: `@pain|@period|@headache, acne|itch|bloat|flush|flash|pill|diet|ttc|conceive|test|track|app|spots|thrush|nausea|sleep|caffeine|coffee|sugar|work|job|exam`,
 };

@@ -1,6 +1,6 @@
 export const pregnancy = {
   pregnantSaid: `pregnant|trimester|expecting|antenatal|midwife|gestation|gestational|placenta|previa|bfp|unborn|
-    ectopic|hyperemesis|hg|preeclampsia|eclampsia|braxton|breech|tri
+    ectopic|hyperemesis|hg|preeclampsia|eclampsia|braxton|breech
     knock up, up the duff, with child, bun in oven, carry twin|baby|triplet, have|having baby in|soon|next
     due date, baby|i due, due in|on|next|any|this|tomorrow !period, full term, overdue .. baby, day|week overdue .. induce|induction|sweep
     my|her|baby bump, dating|anomaly|anatomy|growth|viability|week|first|early scan|ultrasound, scan|ultrasound .. heartbeat|baby
@@ -8,13 +8,14 @@ export const pregnancy = {
     -pregnant test, -get|getting|become|fall|falling|avoid|prevent|before|plan|planning|after|since|last|previous|past|future|for pregnant
     -not think|believe .. pregnant, -not|cant|never be|been? pregnant, -no chance|way .. pregnant, -try .. pregnant, -want to be pregnant
     -period .. due in|on|next|any|this|tomorrow, -due on period, -expecting period|it|to, -look .. pregnant, -due in .. period
-    # week scan|appointment|check|bloods, scan .. next|last|tomorrow|yesterday|booked|show|on, bump, clearblue|clear_blue|first_response|frer|hcg|doppler|maternity|nursery|ob|surrogate|multiples
+    # week scan|appointment|check|bloods, scan .. next|last|tomorrow|yesterday|booked|show|on, bump, clearblue|clear_blue|first_response|frer|hcg|doppler|maternity|ob|surrogate
     due in|till|until|on|end|early|mid|late|next? of? january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|aug|sept|oct|nov|dec|christmas|spring|summer|autumn
     not due till|until|for, due in # week|month, tell|announce .. about baby, booking appointment, baby shower, #1-3 baby on way, baby on way, am|she carrying, # day|week past|over .. due|date, labour ward, near the end
     -bump on|in|near|under|into, -small|red|little|a|itchy|painful bump, -period .. not due, -period .. due in
     edd|lmp|anc|doxinate|diclegis|gravid|primi|quickening, #2-9 month running|going|complete|start|baby|pregnant, in|my|her #4-9 month !of|on|old, get belly $|and, wait|await|expect a baby|child, first|second baby $, in family way, baby inside|in_my_belly|in_my_tummy|in_my_womb|in_womb, carrying $|and|#|now
     -pregnant .. not possible, -pregnant .. impossible|negative|ruled
-    gender reveal|scan, see|hear|find .. heartbeat, baby .. size of, zofran|ondansetron|unisom|nub|nuchal|nipt|doula|babymoon|glucose_test|rainbow_baby|ftm|dpt, on|taking|my prenatals, eating for 2, growing .. baby|human`,
+    gender reveal|scan, see|hear|find .. heartbeat, baby .. size of, zofran|ondansetron|unisom|nub|nuchal|nipt|doula|babymoon|glucose_test|rainbow_baby|ftm|dpt, on|taking|my prenatals, eating for 2, growing .. baby|human
+    -bump .. @genitals|@breast|skin|chin|into`,
   pregnantForSure: `got|just_got|fell pregnant, i|she .. # week|month pregnant
     positive .. test|pregnant|clearblue|hpt, test|clearblue|hpt|stick .. positive, 2 pink|blue? line, find out .. pregnant|expecting
     -positive .. ovulation|opk|covid|chlamydia|hpv|sti|std|herpes|flu|strep, -ovulation|opk|covid|chlamydia|hpv|sti|std .. positive, -get pregnant !and|$|#|last|with|by, -to|can|could|can_i|could_i|you|cant|not get pregnant

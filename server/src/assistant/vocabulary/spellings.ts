@@ -29,6 +29,8 @@ export const rewrites: [RegExp, string][] = [
   [/\ba ?& ?e\b/g, 'ambulance'],
   [/\bw\/o\b/g, 'without'],
   [/\bw\//g, 'with '],
+  [/\btri\b/g, 'trimester'],
+  [/\blittle ones\b/g, 'baby'],
   [/\bb4\b/g, 'before'],
   [/\b2(day|night|nite)\b/g, 'to$1'],
   [/\b(want|going|need|trying|about|how|ready) 2\b(?! (?:pad|tampon))/g, '$1 to'],

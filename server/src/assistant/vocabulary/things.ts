@@ -15,7 +15,7 @@ export const things = {
   limb: `@leg, arm|forearm|ankle|foot|hand`,
   face: `face|facial|mouth|lip|smile|cheek|eyelid|eye|tongue|jaw`,
   protection: `pad|tampon|towel|cup|mooncup|divacup|diva|disc|napkin|tampax|kotex|lillet|playtex|maxi|
-    bodyform|nappy|supers|ultras|overnights|protection|product|depends|tena|thinx|always_ultra|super_plus
+    bodyform|nappy|supers|ultras|overnights|protection|product|tena|thinx|always_ultra|super_plus
     period pant|underwear|knicker
     -heat|heating pad, -cup of !blood, -tea|coffee cup
     whisper|stayfree|sofy|cloth|rag|compress|libresse|carefree|modess|sanitary|pampers`,
