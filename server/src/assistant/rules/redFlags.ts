@@ -71,7 +71,8 @@ export const redFlags: Wording[] = [
       @unnamedFlow, @soaking + change + @quickly, @soaking|change|swap|empty + #3-20 time + in #1-5 hour + @protection|@bleeding|@period, @afterProcedure|@afterBirth|@afterLoss + gush|pour|flood, #3-60 .. @protection + @quickly, @soaking|change .. #3-60 + @today + @bleeding|@period|@protection + -@habitual
       bleed|blood|flow|@protection ... @abundant + -@habitual, @abundant ... bleed|blood|flow + -@habitual, @protection|@clothes + @soaking|drip|wet + @quickly + -sweat|@urine
       flow ... @pouring, #4-60 .. @protection + @today + wet|@soaking|finish|use|change
-      @flowHint + @floodHint + -@calm, @bleeding + @worry + @today|@lasting + -@calm`,
+      @flowHint + @floodHint + -@calm, @bleeding + @worry + @today|@lasting + -@calm
+      @protection + @quickly + pass|leak|wet|stain|spill|drip + @clothes|@bleeding`,
   },
   {
     key: 'baby-movement',

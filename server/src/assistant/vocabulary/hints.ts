@@ -13,7 +13,8 @@ export const hints = {
     so bad|strong|much|sharp i|that|she, see star, cold sweat, sweat .. pain, grey|white|pale, wake .. scream|cry, not normal, cant bear, hold|clutch|grip .. @belly|wall|sink`,
   bumpHint: `@baby|girl|boy|she|he .. due, due at|in|next|any|soon, #2-9 month gone|along, scan|midwife, @baby .. inside|belly|tummy
     -@period .. due, -due .. @period
-    @baby .. on the way, in there, in my belly|tummy|womb`,
+    @baby .. on the way, in there, in my belly|tummy|womb
+    took in last|since|#`,
   lossHint: `pink|red|stain|smear|streak|wet|trickle|leak|tissue, period type|like|style
     drip|dribble|ooze|seep|gush|soggy|soak, run|come|go down .. leg|thigh, something .. come|hang out`,
   smallerHint: `nothing|quiet|quieter|less|fewer|different|change|not_feel|not_move|slow|unusual|strange|weird|worried`,

@@ -77,7 +77,8 @@ export const pregnancy = {
     poke|prod|jiggle .. belly|tummy|stomach|bump, cold|ice drink|water ... lie|side|left, lie on left, flutter|twin
     count .. kick, fetus moment, @baby .. play ... @belly|inside, @baby .. inside
     usually|normally|always ... backflip|somersault|flip|wriggle|kick|dancing|party ... feel|today|quiet
-    wriggle|wiggle|flutter, $ movement|kick, # movement|kick, her|his movement`,
+    wriggle|wiggle|flutter, $ movement|kick, # movement|kick, her|his movement
+    he|she .. move|kick .. less|slower|differently`,
   swollenFace: `@face|hand|finger .. @swelling, @swelling .. @face|hand|finger, @sudden .. swell|puffy, swell .. @sudden|overnight, ring .. not|cant .. fit|off, cant .. ring .. off|on
     @face|hand|finger ... swell|puffy|puff|balloon
     -@face|hand .. not swell|puffy`,
