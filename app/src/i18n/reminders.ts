@@ -6,19 +6,25 @@ export const reminders = {
     body: (date: string): string => `The estimate is ${date}. It may come earlier or later.`,
   },
   mood: { title: 'A moment for you', body: 'How was your day?' },
+  appointment: {
+    title: 'An appointment in 24 hours',
+    body: 'Open the app to see its details and status.',
+  },
   /** In place of health details where a locked screen cannot be told to hide them. */
   discreet: { title: 'You have a reminder', body: 'Open the app to see what is coming up.' },
 
   settings: {
     allow: 'Send me reminders',
     allowOn: 'One switch for all your devices',
-    allowOff: 'Before your period, or to log your mood',
+    allowOff: 'Before your period or an appointment, or to log your mood',
     allowBlocked: 'Off on this device',
     period: 'Period reminder',
     periodNext: (date: string, time: string): string => `Two days ahead: ${date}, ${time}`,
     periodOff: 'The morning two days before the estimate',
     periodWaiting: 'Set once you log your next period',
     periodPaused: 'Not sent while estimates are paused',
+    appointment: 'Appointment reminder',
+    appointmentDetail: '24 hours before, with no details',
     mood: 'Daily mood reminder',
     moodDetail: 'Skipped once you have logged',
     moodTime: 'Remind me at',

@@ -6,6 +6,7 @@ import { signedInId } from '@store/session';
 import { checkDevice, setFailed, useDeviceState } from './deviceState';
 import { planReminders } from './plan';
 import { reconcile } from './reconcile';
+import { useAppointmentTimes } from './useAppointmentTimes';
 import { useChoices } from './useChoices';
 
 /** Keeps the device's reminders in step with her diary. Mount it once, inside the diary. */
@@ -17,6 +18,7 @@ export function ReminderScheduler(): null {
   const { day, loaded, error } = useDay(today);
   const permission = useDeviceState(state => state.permission);
   const checks = useDeviceState(state => state.checks);
+  const appointments = useAppointmentTimes(profile.reminders_enabled && choices.appointment);
   const moodLoggedToday = day?.mood != null;
   const ready = permission !== null && (loaded || error !== null);
 
@@ -32,7 +34,14 @@ export function ReminderScheduler(): null {
     if (!ready) return;
     const wanted =
       permission === 'granted'
-        ? planReminders({ now: new Date(), choices, profile, periods, moodLoggedToday })
+        ? planReminders({
+            now: new Date(),
+            choices,
+            profile,
+            periods,
+            moodLoggedToday,
+            appointments,
+          })
         : [];
     let superseded = false;
     // Sign-out cancels everything before React has taken this component down.
@@ -44,7 +53,7 @@ export function ReminderScheduler(): null {
     return () => {
       superseded = true;
     };
-  }, [ready, permission, checks, today, choices, profile, periods, moodLoggedToday]);
+  }, [ready, permission, checks, today, choices, profile, periods, moodLoggedToday, appointments]);
 
   return null;
 }

@@ -101,6 +101,15 @@ export function ReminderSettings(): ReactElement {
             )}
           </View>
         )}
+        {on && (
+          <SwitchRow
+            icon="appointment"
+            title={text.appointment}
+            detail={text.appointmentDetail}
+            value={choices.appointment}
+            onChange={appointment => choose({ appointment })}
+          />
+        )}
       </RowGroup>
       <DeviceNotice />
       {on && (

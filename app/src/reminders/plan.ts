@@ -16,14 +16,20 @@ import type { Reminder } from '@platform/notifications.types';
 /** iOS keeps this many for an app, and silently drops the rest. */
 export const MOST_SCHEDULED = 64;
 export const MOOD_DAYS_AHEAD = 60;
+const APPOINTMENT_NOTICE_MS = 24 * 3_600_000;
 export const PERIOD_TIME = '09:00';
 
-export type ReminderKind = 'period' | 'mood';
+export type ReminderKind = 'period' | 'mood' | 'appointment';
 
 /** Her choices on this device: a switch for each kind, and `HH:mm` for the mood reminder. */
 export type ReminderChoices = Record<ReminderKind, boolean> & { moodTime: string };
 
-export const DEFAULT_CHOICES: ReminderChoices = { period: true, mood: false, moodTime: '20:00' };
+export const DEFAULT_CHOICES: ReminderChoices = {
+  period: true,
+  mood: false,
+  appointment: true,
+  moodTime: '20:00',
+};
 
 export interface PlanInput {
   now: Date;
@@ -34,6 +40,8 @@ export interface PlanInput {
   >;
   periods: Pick<Period, 'start_date' | 'end_date'>[];
   moodLoggedToday: boolean;
+  /** The starts of her requested and confirmed appointments. */
+  appointments?: string[];
 }
 
 type Planned = Omit<Reminder, 'id'>;
@@ -65,9 +73,18 @@ function planMood({ now, choices, moodLoggedToday }: PlanInput): Planned[] {
     .map(date => ({ at: instantOf(date, choices.moodTime), ...reminders.mood, sensitive: false }));
 }
 
+function planAppointments({ appointments = [] }: PlanInput): Planned[] {
+  return [...new Set(appointments)].map(start => ({
+    at: Date.parse(start) - APPOINTMENT_NOTICE_MS,
+    ...reminders.appointment,
+    sensitive: true,
+  }));
+}
+
 const PLANNERS: Record<ReminderKind, (input: PlanInput) => Planned[]> = {
   period: planPeriod,
   mood: planMood,
+  appointment: planAppointments,
 };
 
 /** What one kind would send from now on, whether or not it is switched on. */

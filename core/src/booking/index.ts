@@ -3,3 +3,4 @@ export * from './professionals';
 export * from './search';
 export * from './slots';
 export * from './states';
+export * from './wallClock';

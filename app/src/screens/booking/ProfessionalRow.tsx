@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ListRow } from '@components/ui';
+import { application as text } from '@i18n/booking';
+import { useSession } from '@store/session';
+
+/** The row in Settings. It goes in a `RowGroup`. */
+export function ProfessionalRow(): ReactElement {
+  const navigation = useNavigation();
+  const applied = useSession(session => session.account?.role === 'professional');
+  return (
+    <ListRow
+      icon="professional"
+      title={applied ? text.title : text.apply}
+      detail={applied ? undefined : text.applyDetail}
+      onPress={() => navigation.navigate('ProfessionalForm')}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import type { Slot } from '@marea/core';
+import { PagedList } from '@components/PagedList';
+import { QueryView } from '@components/QueryView';
+import { Button, EmptyState, ListRow, Notice, RowGroup, Screen, Text } from '@components/ui';
+import { useOpenSlots, useProfessional } from '@hooks/queries/booking';
+import { directory, profile as text, slotTime } from '@i18n/booking';
+import { useParams } from '@navigation/routes';
+import { useSession } from '@store/session';
+import { BookingSheet } from './components/BookingSheet';
+import { ProfessionalCard } from './components/ProfessionalCard';
+
+export function ProfessionalScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { id } = useParams<'Professional'>();
+  const query = useProfessional(id);
+  const slots = useOpenSlots(id);
+  const [chosen, setChosen] = useState<Slot | null>(null);
+  const own = useSession(session => session.account?.id) === query.data?.user_id;
+
+  const header = (
+    <>
+      <QueryView query={query}>
+        {professional => (
+          <ProfessionalCard professional={professional}>
+            {own ? (
+              <Notice message={text.own} />
+            ) : (
+              <Button
+                variant="secondary"
+                icon="message"
+                label={text.message}
+                onPress={() => navigation.navigate('Conversation', { professionalId: id })}
+              />
+            )}
+          </ProfessionalCard>
+        )}
+      </QueryView>
+      <Text role="heading" variant="label" color="quiet">
+        {text.slots}
+      </Text>
+    </>
+  );
+  return (
+    <Screen title={text.title} scroll={false} offlineMessage={directory.offline}>
+      <PagedList
+        pages={slots}
+        header={header}
+        empty={<EmptyState icon="time" {...text.noSlots} />}
+        renderItem={slot => (
+          <RowGroup>
+            <ListRow
+              title={slotTime(slot)}
+              trailing={
+                !own && (
+                  <Text variant="strong" color="brand">
+                    {text.book}
+                  </Text>
+                )
+              }
+              onPress={own ? undefined : () => setChosen(slot)}
+            />
+          </RowGroup>
+        )}
+      />
+      <BookingSheet slot={chosen} onClose={() => setChosen(null)} />
+    </Screen>
+  );
+}

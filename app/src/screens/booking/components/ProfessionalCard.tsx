@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Professional } from '@marea/core';
+import { Badge, Card, Icon, IconDisc, Row, Stack, Text } from '@components/ui';
+import { kindNames } from '@i18n/booking';
+import type { IconName } from '@theme/index';
+
+export function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <Row>
+      <Icon name={icon} size={18} />
+      <Stack fill>
+        <Text variant="small">{text}</Text>
+      </Stack>
+    </Row>
+  );
+}
+
+export function ProfessionalCard({
+  professional,
+  children,
+}: {
+  professional: Professional;
+  children?: ReactNode;
+}): ReactElement {
+  const { name, kind, specialties, bio, address_text, city, languages } = professional;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc icon={kind === 'clinic' ? 'clinic' : 'professional'} size={48} />
+        <Stack fill gap={0}>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <Text variant="small" color="quiet">
+            {kindNames[kind]}
+          </Text>
+        </Stack>
+      </Row>
+      <Row wrap>
+        {specialties.map(each => (
+          <Badge key={each} label={each} />
+        ))}
+      </Row>
+      {!!bio && <Text>{bio}</Text>}
+      <Fact icon="place" text={`${address_text}, ${city}`} />
+      <Fact icon="language" text={languages.join(', ')} />
+      {children}
+    </Card>
+  );
+}

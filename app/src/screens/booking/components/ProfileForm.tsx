@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod';
+import {
+  changesIdentity,
+  type Professional,
+  PROFESSIONAL_KINDS,
+  professionalFieldsSchema,
+  SPECIALTIES,
+  splitLanguages,
+} from '@marea/core';
+import { saveOwnProfessional } from '@api/services/booking';
+import { Select } from '@components/Select';
+import { Button, Card, Chip, ChipGroup, FormTextField } from '@components/ui';
+import { Field } from '@components/ui/Field';
+import { useBookingChange } from '@hooks/queries/booking';
+import { application as text, directory, kindNames } from '@i18n/booking';
+import { common } from '@i18n/common';
+import { showOnForm } from '@screens/auth/components/fields';
+import { FormFailure } from '@screens/auth/components/FormFailure';
+import { askToConfirm, showToast } from '@store/overlays';
+import { useLeaveGuard } from '../useLeaveGuard';
+
+const schema = professionalFieldsSchema.extend({
+  // One field holds the whole list, so a fault in any language is shown on it.
+  languages: z.string().transform((typed, context) => {
+    const { data, error } = professionalFieldsSchema.shape.languages.safeParse(
+      splitLanguages(typed),
+    );
+    if (error) context.addIssue(error.issues[0]!.message);
+    return data ?? z.NEVER;
+  }),
+});
+const BLANK = { kind: 'doctor', name: '', specialties: [], city: '', address_text: '', bio: '' };
+const KINDS = PROFESSIONAL_KINDS.map(value => ({ value, label: kindNames[value] }));
+
+export function ProfileForm({ saved }: { saved: Professional | null }): ReactElement {
+  const save = useBookingChange(saveOwnProfessional);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { ...(saved ?? BLANK), languages: saved?.languages.join(', ') ?? '' },
+  });
+  const { control, formState } = form;
+  const kind = useController({ control, name: 'kind' }).field;
+  const specialties = useController({ control, name: 'specialties' }).field;
+  useLeaveGuard(formState.isDirty);
+
+  const toggle = (name: string): void =>
+    specialties.onChange(
+      SPECIALTIES.filter(each => specialties.value.includes(each) !== (each === name)),
+    );
+
+  const submit = form.handleSubmit(async fields => {
+    const unlists = saved?.approved && changesIdentity(saved, fields);
+    if (unlists && !(await askToConfirm(text.askAgain))) return;
+    await save.mutateAsync(fields).then(
+      () => {
+        form.reset(form.getValues());
+        showToast(saved ? text.saved : text.sent);
+      },
+      error => showOnForm(form, error),
+    );
+  });
+
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="name"
+        label={text.name}
+        hint={saved?.approved ? text.nameHint : undefined}
+        autoCapitalize="words"
+      />
+      <Select label={directory.kind} options={KINDS} value={kind.value} onChange={kind.onChange} />
+      <Field label={text.specialties} error={formState.errors.specialties?.message}>
+        <ChipGroup>
+          {SPECIALTIES.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              selected={specialties.value.includes(name)}
+              onPress={() => toggle(name)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <FormTextField control={control} name="city" label={directory.city} autoCapitalize="words" />
+      <FormTextField control={control} name="address_text" label={text.address} />
+      <FormTextField
+        control={control}
+        name="languages"
+        label={text.languages}
+        hint={text.languagesHint}
+      />
+      <FormTextField multiline control={control} name="bio" label={text.bio} />
+      <FormFailure errors={formState.errors} />
+      <Button
+        label={saved ? common.save : text.send}
+        busy={formState.isSubmitting}
+        onPress={() => submit()}
+      />
+    </Card>
+  );
+}
