@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { refuseReelFile, type ReelFileKind } from '@marea/core';
-import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { fileTypeFromBuffer } from 'file-type';
 import { now } from '../db/columns';
 import type { Db } from '../db/database';
@@ -13,6 +13,10 @@ import { reelChunks, reelFiles } from './tables';
 
 export const CHUNK_BYTES = 256 * 1024;
 
+// Bytes travel as base64, because the embedded database's driver makes a string of every byte.
+const toColumn = (data: Buffer): SQL => sql`decode(${data.toString('base64')}, 'base64')`;
+const chunkText = sql<string>`encode(${reelChunks.data}, 'base64')`;
+
 const STATUS_BY_CODE: Record<string, number> = { unsupported_type: 415, too_large: 413 };
 
 export function checkReelFile(...facts: Parameters<typeof refuseReelFile>): void {
@@ -21,20 +25,20 @@ export function checkReelFile(...facts: Parameters<typeof refuseReelFile>): void
     throw new ApiError(STATUS_BY_CODE[refusal.code] ?? 400, refusal.code, refusal.message);
 }
 
+/** Refills one buffer, so each chunk must be used before the next is asked for. */
 async function* inChunks(source: AsyncIterable<Uint8Array>): AsyncGenerator<Buffer> {
-  let pieces: Uint8Array[] = [];
+  const chunk = Buffer.alloc(CHUNK_BYTES);
   let held = 0;
   for await (const piece of source) {
-    pieces.push(piece);
-    held += piece.length;
-    if (held < CHUNK_BYTES) continue;
-    let joined = Buffer.concat(pieces);
-    for (; joined.length >= CHUNK_BYTES; joined = joined.subarray(CHUNK_BYTES))
-      yield joined.subarray(0, CHUNK_BYTES);
-    pieces = [joined];
-    held = joined.length;
+    for (let used = 0; used < piece.length;) {
+      const fitting = piece.subarray(used, used + CHUNK_BYTES - held);
+      chunk.set(fitting, held);
+      used += fitting.length;
+      held = (held + fitting.length) % CHUNK_BYTES;
+      if (held === 0) yield chunk;
+    }
   }
-  if (held > 0) yield Buffer.concat(pieces);
+  if (held > 0) yield chunk.subarray(0, held);
 }
 
 const isLoose = isNull(reelFiles.reel_id);
@@ -64,7 +68,7 @@ export async function storeFile(
       const start = size;
       size += data.length;
       checkReelFile(kind, { size });
-      await db.insert(reelChunks).values({ file_id: id, start, data });
+      await db.insert(reelChunks).values({ file_id: id, start, data: toColumn(data) });
       await db.update(reelFiles).set({ size, written_at: now }).where(eq(reelFiles.id, id));
     }
     checkReelFile(kind, { size });
@@ -84,12 +88,13 @@ export async function* readFileRange(
 ): AsyncGenerator<Uint8Array> {
   for (let at = start; at <= end;) {
     const [chunk] = await db
-      .select({ start: reelChunks.start, data: reelChunks.data })
+      .select({ start: reelChunks.start, data: chunkText })
       .from(reelChunks)
       .where(and(eq(reelChunks.file_id, fileId), lte(reelChunks.start, at)))
       .orderBy(desc(reelChunks.start))
       .limit(1);
-    const piece = chunk?.data.subarray(at - chunk.start, end + 1 - chunk.start);
+    const piece =
+      chunk && Buffer.from(chunk.data, 'base64').subarray(at - chunk.start, end + 1 - chunk.start);
     if (!piece?.length) throw new ApiError(404, 'not_found', 'That reel has been deleted.');
     yield piece;
     at += piece.length;
