@@ -6,12 +6,14 @@ import { fileTypeFromBuffer } from 'file-type';
 import { now } from '../db/columns';
 import type { Db } from '../db/database';
 import { ApiError } from '../errors';
+import { collectGarbage } from './collectGarbage';
 import { reelChunks, reelFiles } from './tables';
 
 // Every statement here stands alone and moves one chunk. No connection is held while a slow
 // client sends or reads, which matters most on the embedded database, where there is only one.
 
 export const CHUNK_BYTES = 256 * 1024;
+const COLLECT_EVERY_BYTES = 32 * CHUNK_BYTES;
 
 // Bytes travel as base64, because the embedded database's driver makes a string of every byte.
 const toColumn = (data: Buffer): SQL => sql`decode(${data.toString('base64')}, 'base64')`;
@@ -69,9 +71,10 @@ export async function storeFile(
       size += data.length;
       checkReelFile(kind, { size });
       await db.insert(reelChunks).values({ file_id: id, start, data: toColumn(data) });
-      await db.update(reelFiles).set({ size, written_at: now }).where(eq(reelFiles.id, id));
+      if (size % COLLECT_EVERY_BYTES === 0) collectGarbage();
     }
     checkReelFile(kind, { size });
+    await db.update(reelFiles).set({ size, written_at: now }).where(eq(reelFiles.id, id));
     return id;
   } catch (error) {
     await discardFiles(db, [id]);
@@ -105,7 +108,7 @@ export async function* readFileRange(
 
 /**
  * For what a crash left behind: any other broken upload is removed as it fails. The wait is long
- * because a poster lies untouched for as long as its video takes to arrive.
+ * because it must outlast the slowest upload that is still arriving.
  */
 export async function dropAbandonedFiles(db: Db): Promise<void> {
   await db
