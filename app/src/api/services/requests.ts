@@ -5,11 +5,9 @@ import type {
   CareRequestStage,
   CareRequestStatus,
   DeletionRequest,
-  DirectoryFilter,
   ListedCareRequest,
   NewCareRequest,
   Page,
-  Professional,
 } from '@marea/core';
 import { http } from '../client';
 
@@ -32,13 +30,6 @@ export async function listAllRequests(
   cursor?: string,
 ): Promise<Page<ListedCareRequest>> {
   return (await http.get('/admin/care-requests', { params: { stage, cursor } })).data;
-}
-
-export async function listCandidates(
-  filter: DirectoryFilter,
-  cursor?: string,
-): Promise<Page<Professional>> {
-  return (await http.get('/professionals', { params: { ...filter, cursor } })).data;
 }
 
 export async function submitRequest(input: NewCareRequest): Promise<CareRequest> {

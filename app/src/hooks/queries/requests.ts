@@ -9,10 +9,8 @@ import type {
   CareRequestStage,
   CareRequestStatus,
   DeletionRequest,
-  DirectoryFilter,
   ListedCareRequest,
   NewCareRequest,
-  Professional,
 } from '@marea/core';
 import { type Pages, usePages } from './usePages';
 
@@ -31,12 +29,6 @@ export function useAssignedRequests(stage: CareRequestStage): Pages<AssignedCare
 export function useAllRequests(stage: CareRequestStage): Pages<ListedCareRequest> {
   return usePages(queryKeys.careRequests('all', stage), cursor =>
     service.listAllRequests(stage, cursor),
-  );
-}
-
-export function useCandidates(filter: DirectoryFilter): Pages<Professional> {
-  return usePages(queryKeys.professionals('candidates', filter), cursor =>
-    service.listCandidates(filter, cursor),
   );
 }
 

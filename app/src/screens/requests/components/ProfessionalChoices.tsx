@@ -9,7 +9,7 @@ import {
   Text,
   TextField,
 } from '@components/ui';
-import { useCandidates } from '@hooks/queries/requests';
+import { useDirectory } from '@hooks/queries/booking';
 import { common } from '@i18n/common';
 import { assigning } from '@i18n/requests';
 import {
@@ -29,7 +29,7 @@ export function ProfessionalChoices({ request, onChoose }: ProfessionalChoicesPr
   const specialty = SPECIALTY_FOR_REQUEST[request.kind];
   const [scope, setScope] = useState<'matching' | 'all'>('matching');
   const [search, setSearch] = useState('');
-  const pages = useCandidates({
+  const pages = useDirectory({
     specialty: scope === 'matching' ? specialty : undefined,
     q: search.trim() || undefined,
   });

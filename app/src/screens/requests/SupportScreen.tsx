@@ -1,0 +1,33 @@
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button, Notice, Screen, Section } from '@components/ui';
+import { kindNames, support } from '@i18n/requests';
+import type { CareRequestKind } from '@marea/core';
+import { CategoryArticles } from '@screens/library/CategoryArticles';
+import { showEmergency } from '@store/overlays';
+import { OwnRequests } from './components/OwnRequests';
+import { RequestForm } from './components/RequestForm';
+
+function SupportScreen({ kind }: { kind: CareRequestKind }): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  return (
+    <Screen title={kindNames[kind]} offlineMessage={support.offline} scrollRef={scroll}>
+      {kind === 'psychological' && (
+        <Notice icon="emergency" message={support.notWatched}>
+          <Button variant="danger" label={support.getHelp} onPress={showEmergency} />
+        </Notice>
+      )}
+      <OwnRequests kind={kind} />
+      <RequestForm kind={kind} onSent={() => scroll.current?.scrollTo({ y: 0 })} />
+      <Section title={support.learn[kind]}>
+        <CategoryArticles category={kind === 'nutrition' ? 'nutrition' : 'mental'} />
+      </Section>
+    </Screen>
+  );
+}
+
+export const NutritionScreen = (): ReactElement => <SupportScreen kind="nutrition" />;
+
+export const PsychologicalSupportScreen = (): ReactElement => (
+  <SupportScreen kind="psychological" />
+);
