@@ -2,6 +2,7 @@ import { APP_NAME } from '@marea/core';
 import { Command } from 'commander';
 import manifest from '../package.json';
 import { admin } from './commands/admin';
+import { demo } from './commands/demo';
 import { serve } from './commands/serve';
 import { SetupError } from './errors';
 import { describeError } from './http/logging';
@@ -26,6 +27,11 @@ program
   .description('make an admin; a new account takes ADMIN_PASSWORD, or gets a random password')
   .argument('<email>')
   .action((email: string) => admin(email, process.env));
+
+program
+  .command('demo')
+  .description('serve sample data from DATA_DIR/demo; the password is DEMO_PASSWORD, or random')
+  .action(() => demo(process.env));
 
 try {
   await program.parseAsync();
