@@ -77,7 +77,7 @@ export function ConversationScreen(): ReactElement {
       action={
         asMember && (
           <IconButton
-            icon="emergency"
+            icon="warning"
             color="danger"
             label={emergency.link}
             onPress={() => showEmergency()}
