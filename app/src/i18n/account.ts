@@ -169,7 +169,7 @@ export const privacy = {
   sections: [
     {
       title: 'What is stored',
-      body: 'Your email address, name and settings, and what you enter: periods, day logs, questions to the assistant, appointments, messages and care requests. Your password is kept only as a hash.',
+      body: 'Your email address, name and settings, and what you enter: periods, day logs, questions to the assistant, appointments, messages and care requests. The dates of a period that you delete stay on the server until your account is erased. Your password is kept only as a hash.',
     },
     {
       title: 'Where',
@@ -185,7 +185,7 @@ export const privacy = {
     },
     {
       title: 'Leaving',
-      body: 'Signing out removes your data from this device. Deleting your account removes your records from the server within 30 days, though copies can remain for a time in the operator’s backups. You can export everything first.',
+      body: 'Signing out removes your data from this device. Deleting your account removes your records from the server within 30 days, though copies can remain for a time in the operator’s backups. Your conversations go for both people. You can export everything first.',
     },
   ],
 };

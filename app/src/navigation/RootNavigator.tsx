@@ -15,6 +15,7 @@ import { MainTabs } from './MainTabs';
 import type { RouteList, Screens } from './routes';
 import { screenLayout } from './screenLayout';
 import { accountScreens } from './stacks/account';
+import { consoleScreens } from './stacks/consoles';
 import { cycleScreens } from './stacks/cycle';
 import { contentScreens } from './stacks/content';
 import { assistantScreens } from './stacks/assistant';
@@ -50,6 +51,7 @@ const Navigator = memo(function Navigator(screens: Screens): ReactElement {
 function useSignedInScreens(): Screens {
   const onboarded = useProfile().display_name !== '';
   const fetched = useSyncStatus().complete;
+  const role = useSession(session => session.account?.role ?? 'member');
   const [skipped] = usePreference(SKIPPED_FIRST_SYNC, false);
   if (!fetched && !skipped) return { FirstSync: FirstSyncScreen };
   if (!onboarded) return { Onboarding: OnboardingScreen };
@@ -58,6 +60,7 @@ function useSignedInScreens(): Screens {
     ...moodScreens,
     ...cycleScreens,
     ...accountScreens,
+    ...consoleScreens[role],
     ...contentScreens,
     ...assistantScreens,
     ...requestsScreens,

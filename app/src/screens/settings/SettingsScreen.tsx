@@ -2,6 +2,7 @@ import { Button, ListRow, RowGroup, Screen, Section } from '@components/ui';
 import { deletion, exportText, leaving, privacy, settings } from '@i18n/account';
 import { useNavigation } from '@react-navigation/native';
 import { ReminderSettings } from '@reminders/ReminderSettings';
+import { ProfessionalRow } from '@screens/booking/ProfessionalRow';
 import { CycleSettings } from '@screens/cycle/components/CycleSettings';
 import type { ReactElement } from 'react';
 import { AccountRows } from './components/AccountRows';
@@ -32,6 +33,9 @@ export function SettingsScreen(): ReactElement {
       <CycleSettings />
       <ReminderSettings />
       <AppearanceSettings />
+      <RowGroup>
+        <ProfessionalRow />
+      </RowGroup>
       <Section title={settings.data}>
         <RowGroup>
           <SyncRow />
