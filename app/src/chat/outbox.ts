@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { MessageState } from '@marea/core';
 import { storage } from '@platform/storage';
-import { accountKey } from '@store/accountData';
 import { showFailure } from '@store/overlays';
 import { signedInId } from '@store/session';
+import { unsentPrefix } from '@store/unsynced';
 
 interface Written {
   tempId: string;
@@ -28,7 +28,7 @@ export interface Outbox {
 
 /** Messages that the server has not confirmed. Each has a key of its own, so tabs cannot collide. */
 export function openOutbox(accountId: string): Outbox {
-  const prefix = accountKey(accountId, 'unsent-message:');
+  const prefix = unsentPrefix(accountId);
   const store = createStore<Unsent[]>(() => []);
   const change = (next: (all: Unsent[]) => Unsent[]): void => store.setState(next, true);
 

@@ -1,10 +1,14 @@
 import { accountPrefix, DRAFTS, META, type Meta } from '@diary/documents';
 import type { Entry } from '@diary/entries';
 import { storage } from '@platform/storage';
+import { accountKey } from './accountData';
+
+/** Starts the key of each message that the server has not confirmed. */
+export const unsentPrefix = (accountId: string): string => accountKey(accountId, 'unsent-message:');
 
 /**
  * How much of hers exists only on this device: pending records, periods that the server refused,
- * and drafts. It reads the disk, so it counts other tabs' edits and needs no open diary.
+ * drafts and unsent messages. It reads the disk, so it counts other tabs' edits too.
  */
 export async function countUnsynced(accountId: string): Promise<number> {
   async function read<Value>(document: string): Promise<Value | null> {
@@ -17,5 +21,9 @@ export async function countUnsynced(accountId: string): Promise<number> {
     value && typeof value === 'object' ? Object.keys(value) : [value],
   );
   const refused = periods.filter(([, entry]) => entry.rejected);
-  return pending.reduce((sum, count) => sum + count, refused.length + drafts.length);
+  const unsent = (await storage.getAllKeys()).filter(key =>
+    key.startsWith(unsentPrefix(accountId)),
+  );
+  const others = refused.length + drafts.length + unsent.length;
+  return pending.reduce((sum, count) => sum + count, others);
 }
