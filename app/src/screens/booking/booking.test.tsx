@@ -1,0 +1,66 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http } from '@api/client';
+import { queryClient } from '@api/queryClient';
+import { ReminderScheduler } from '@reminders/ReminderScheduler';
+import { renderWithDiary } from '../../../testing/diary';
+import { installMemoryApi } from '../../../testing/memoryApi';
+import { bookingRoutes } from '../../../testing/memoryApiBooking';
+import { rememberNotifications } from '../../../testing/notifee';
+import { ProfessionalScreen } from './ProfessionalScreen';
+
+const Stack = createNativeStackNavigator();
+const press = async text => fireEvent.press((await screen.findAllByText(text, {}, PATIENT))[0]);
+const PATIENT = { timeout: 20_000 };
+const wrapper = ({ children }) => (
+  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+);
+
+let api;
+beforeEach(async () => {
+  api = installMemoryApi(bookingRoutes);
+  await api.signIn();
+});
+
+it('reminds her a day before an appointment, with no detail, until it is cancelled', async () => {
+  const phone = rememberNotifications();
+  const slot = api.booking.slots[1];
+  const { data } = await http.post('/appointments', { slot_id: slot.id, reason: 'Sample cramps' });
+  await renderWithDiary(
+    <ReminderScheduler />,
+    { profile: { reminders_enabled: true } },
+    { wrapper },
+  );
+  const dayBefore = new Date(Date.parse(slot.starts_at) - 86_400_000);
+  await waitFor(() => expect(phone.times('appointment')).toEqual([dayBefore]), PATIENT);
+  expect(JSON.stringify([...phone.held.values()])).not.toMatch(/Sample/);
+
+  await http.patch(`/appointments/${data.id}`, { status: 'cancelled' });
+  await act(() => queryClient.invalidateQueries());
+  await waitFor(() => expect(phone.times('appointment')).toEqual([]), PATIENT);
+});
+
+it('says "Slot just taken" on a 409, and books nothing', async () => {
+  const { professional, slots, appointments } = api.booking;
+  await renderWithDiary(
+    <NavigationContainer>
+      <Stack.Navigator>
+        <Stack.Screen
+          name="Professional"
+          component={ProfessionalScreen}
+          initialParams={{ id: professional.id }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    {},
+    { wrapper },
+  );
+  await press('Book');
+  fireEvent.changeText(await screen.findByLabelText('Reason for the visit'), 'Sample cramps');
+  slots[0].is_booked = true;
+  await press('Confirm booking');
+  expect(await screen.findByText('Slot just taken', {}, PATIENT)).toBeTruthy();
+  expect(appointments).toEqual([]);
+});
