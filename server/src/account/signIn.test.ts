@@ -139,14 +139,18 @@ test('logout ends that sign-in at once, announces it, and leaves the others', as
   const onMessage = vi.fn();
   await onSignInEnded(server.services, { onMessage });
   const her = await signUp(server);
-  const other = server.withToken((await login(her.email)).body.access_token);
+  const otherTokens = (await login(her.email)).body;
+  const other = server.withToken(otherTokens.access_token);
 
   await server.stranger.post('/auth/logout', { refresh_token: her.refresh_token });
   expect(await her.get('/account')).toMatchObject(refusal(401, 'signed_out'));
   expect((await refresh(her.refresh_token)).status).toBe(401);
   await server.stranger.post('/auth/logout');
   expect((await other.get('/account')).status).toBe(200);
-  await vi.waitFor(() => expect(onMessage.mock.calls).toEqual([[claimsOf(her).sid]]), 20_000);
+  // An earlier test's announcement can still be on its way, so only her sign-ins are looked at.
+  const hers = [claimsOf(her).sid, claimsOf(otherTokens).sid];
+  const announced = () => onMessage.mock.calls.flat().filter(sid => hers.includes(sid));
+  await vi.waitFor(() => expect(announced()).toEqual([claimsOf(her).sid]), 20_000);
 });
 
 test('an expired, unsigned, foreign or mismatched access token is refused', async () => {
