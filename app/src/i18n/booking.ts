@@ -26,14 +26,6 @@ export function slotTime(slot: NewSlot): string {
   return `${dayAndTime(slot.starts_at)}–${clockTime(new Date(endOfSlot(slot)).toISOString())}`;
 }
 
-export const leavingForm = {
-  title: 'Leave without saving?',
-  body: 'What you typed will be lost.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Stay',
-  destructive: true,
-};
-
 export const directory = {
   title: 'Find a professional',
   offline: 'You’re offline. Searching and booking need a connection.',

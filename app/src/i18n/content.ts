@@ -39,13 +39,6 @@ export const publishing = {
   actOn: (action: string, title: string): string => `${action}: ${title}`,
   nowPublished: 'Published. Members can see it now.',
   nowDraft: 'Unpublished. Members no longer see it.',
-  leave: {
-    title: 'Discard your changes?',
-    body: 'What you entered here has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    destructive: true,
-  },
 };
 
 export const review = {

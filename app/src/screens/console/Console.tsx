@@ -1,5 +1,6 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { Chip, ChipGroup, ErrorBoundary, Screen } from '@components/ui';
+import { type MayDiscard, UnsavedForms } from '@hooks/useDiscardGuard';
 import { consoles } from '@i18n/care';
 
 export type Panel = [label: string, content: ComponentType];
@@ -12,6 +13,14 @@ interface ConsoleProps {
 /** A screen of tabs. They wrap, so that none is hidden off the edge. */
 export function Console({ title, panels }: ConsoleProps): ReactElement {
   const [[open, Content], setPanel] = useState(panels[0]);
+  const [unsaved] = useState(() => new Set<MayDiscard>());
+
+  async function show(panel: Panel): Promise<void> {
+    if (panel[0] === open) return;
+    for (const mayDiscard of [...unsaved]) if (!(await mayDiscard())) return;
+    setPanel(panel);
+  }
+
   const tabs = (
     <ChipGroup role="tablist">
       {panels.map(panel => (
@@ -22,7 +31,7 @@ export function Console({ title, panels }: ConsoleProps): ReactElement {
           selected={panel[0] === open}
           aria-checked={undefined}
           aria-selected={panel[0] === open}
-          onPress={() => setPanel(panel)}
+          onPress={() => show(panel)}
         />
       ))}
     </ChipGroup>
@@ -30,7 +39,9 @@ export function Console({ title, panels }: ConsoleProps): ReactElement {
   return (
     <Screen title={title} pinned={tabs} scroll={false} offlineMessage={consoles.offline}>
       <ErrorBoundary key={open}>
-        <Content />
+        <UnsavedForms value={unsaved}>
+          <Content />
+        </UnsavedForms>
       </ErrorBoundary>
     </Screen>
   );

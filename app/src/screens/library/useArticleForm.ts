@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { codeOf } from '@api/errors';
 import { useSaveArticle } from '@hooks/queries/content';
-import { editor, publishing } from '@i18n/content';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { editor } from '@i18n/content';
 import { type ArticleText, articleTextSchema } from '@marea/core';
 import { showOnForm } from '@screens/auth/components/fields';
 import { askToConfirm, showToast } from '@store/overlays';
 import { type EditorStart, storeDraft } from './articleDraft';
-import { useLeaveGuard } from './useLeaveGuard';
 
 interface ArticleForm {
   form: UseFormReturn<ArticleText>;
@@ -35,7 +35,7 @@ export function useArticleForm({ article, draft }: EditorStart): ArticleForm {
     storeDraft(id, changed ? { text: { title, category, body_markdown }, version } : null);
   }, [id, version, changed, title, category, body_markdown]);
 
-  const close = useLeaveGuard(changed ? publishing.leave : null, () => storeDraft(id, null));
+  const close = useDiscardGuard(changed, { onDiscard: () => storeDraft(id, null) });
   const { mutateAsync } = useSaveArticle();
 
   async function saveOver(text: ArticleText, over?: number): Promise<void> {

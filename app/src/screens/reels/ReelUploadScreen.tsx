@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, Card, FormTextField, Screen } from '@components/ui';
 import { useUploadReel } from '@hooks/queries/content';
-import { publishing, reelUpload } from '@i18n/content';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { reelUpload } from '@i18n/content';
 import { type ReelText, reelTextSchema } from '@marea/core';
 import { showOnForm } from '@screens/auth/components/fields';
 import { FormFailure } from '@screens/auth/components/FormFailure';
-import { useLeaveGuard } from '@screens/library/useLeaveGuard';
 import { useOnline } from '@store/connection';
 import { showToast } from '@store/overlays';
 import { type FileChoice, FileField } from './components/FileField';
@@ -25,8 +25,10 @@ export function ReelUploadScreen(): ReactElement {
   const [stopper] = useState(() => new AbortController());
   const { mutateAsync, isPending } = useUploadReel();
 
-  const unsaved = isDirty || video.file || poster.file ? publishing.leave : null;
-  const close = useLeaveGuard(isPending ? reelUpload.stop : unsaved, () => stopper.abort());
+  const close = useDiscardGuard(isDirty || !!video.file || !!poster.file, {
+    question: isPending ? reelUpload.stop : undefined,
+    onDiscard: () => stopper.abort(),
+  });
 
   async function upload(text: ReelText): Promise<void> {
     if (!video.file || !poster.file) return;

@@ -7,12 +7,12 @@ import { codeOf } from '@api/errors';
 import { bookSlot } from '@api/services/booking';
 import { Button, FormTextField, OfflineBanner, Sheet, Text } from '@components/ui';
 import { useBookingChange } from '@hooks/queries/booking';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { booking as text, directory, slotTime } from '@i18n/booking';
 import { showOnForm } from '@screens/auth/components/fields';
 import { FormFailure } from '@screens/auth/components/FormFailure';
 import { useOnline } from '@store/connection';
 import { showToast } from '@store/overlays';
-import { useLeaveGuard } from '../useLeaveGuard';
 
 const schema = newAppointmentSchema.pick({ reason: true });
 const GONE = ['slot_taken', 'slot_in_past'];
@@ -31,7 +31,7 @@ export function BookingSheet({
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
   const { errors, isDirty, isSubmitting } = form.formState;
   const [booked, setBooked] = useState(false);
-  useLeaveGuard(isDirty);
+  useDiscardGuard(isDirty);
   useEffect(() => {
     if (booked) navigation.navigate('Appointments');
   }, [booked, navigation]);

@@ -15,12 +15,12 @@ import { Select } from '@components/Select';
 import { Button, Card, Chip, ChipGroup, FormTextField } from '@components/ui';
 import { Field } from '@components/ui/Field';
 import { useBookingChange } from '@hooks/queries/booking';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { application as text, directory, kindNames } from '@i18n/booking';
 import { common } from '@i18n/common';
 import { showOnForm } from '@screens/auth/components/fields';
 import { FormFailure } from '@screens/auth/components/FormFailure';
 import { askToConfirm, showToast } from '@store/overlays';
-import { useLeaveGuard } from '../useLeaveGuard';
 
 const schema = professionalFieldsSchema.extend({
   // One field holds the whole list, so a fault in any language is shown on it.
@@ -44,7 +44,7 @@ export function ProfileForm({ saved }: { saved: Professional | null }): ReactEle
   const { control, formState } = form;
   const kind = useController({ control, name: 'kind' }).field;
   const specialties = useController({ control, name: 'specialties' }).field;
-  useLeaveGuard(formState.isDirty);
+  useDiscardGuard(formState.isDirty);
 
   const toggle = (name: string): void =>
     specialties.onChange(
