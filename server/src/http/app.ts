@@ -8,6 +8,7 @@ import type { Settings } from '../settings';
 import { replyWithError } from './errorReplies';
 import { loggerOptions, type LogStream } from './logging';
 import { addSecurityHeaders } from './securityHeaders';
+import { WebSocketOnlyRequest } from './upgrades';
 
 function readCertificate({
   TLS_CERT_FILE,
@@ -25,8 +26,10 @@ function readCertificate({
 
 /** A Fastify instance with what every reply shares, and no routes yet. */
 export function createApp(settings: Settings, logStream?: LogStream): FastifyInstance {
+  const http = { IncomingMessage: WebSocketOnlyRequest };
+  const certificate = readCertificate(settings);
   const app = Fastify({
-    https: readCertificate(settings),
+    ...(certificate ? { https: { ...certificate, ...http } } : { http }),
     trustProxy: settings.TLS_PROXY ?? false,
     bodyLimit: LIMITS.jsonBodyBytes,
     logger: loggerOptions(settings, logStream),
@@ -51,9 +54,9 @@ export function createApp(settings: Settings, logStream?: LogStream): FastifyIns
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
 
-  // Node hands over the connection of any request for an upgrade, and then never closes it.
+  // Node hands over the connection of any request for a WebSocket, and then never closes it.
   app.addHook('onResponse', ({ raw }, _reply, done) => {
-    if (raw.headers.upgrade) raw.socket.destroy();
+    if ((raw as WebSocketOnlyRequest).upgrade) raw.socket.destroy();
     done();
   });
 
