@@ -51,7 +51,7 @@ export const signIns = pgTable(
     created_at: instant().notNull().default(now),
     refreshed_at: instant().notNull().default(now),
   },
-  table => [index().on(table.account_id)],
+  table => [index().on(table.account_id), index().on(table.refreshed_at)],
 ).enableRLS();
 
 export const emailLinks = pgTable(
@@ -87,6 +87,9 @@ export const deletionRequests = pgTable(
     index()
       .on(table.requested_at)
       .where(sql`status = 'pending'`),
+    index('deletion_requests_done_index')
+      .on(table.requested_at, table.id)
+      .where(sql`status = 'done'`),
     pgPolicy('admin_reads', { for: 'select', using: callerIsAdmin }),
   ],
 );

@@ -20,9 +20,9 @@ export const professionalName = (professionalId: AnyPgColumn): SQL<string | null
   sql`professional_name(${professionalId})`;
 
 /**
- * A member's display name and nothing else of her profile, for herself, a professional or an
- * admin. It takes a column, so that it names only those in rows that a policy has already shown.
- * Null if she gave no name or has asked for deletion.
+ * A member's display name and nothing else of her profile, for herself and for a professional who
+ * may read an appointment or a care request of hers. Null for anyone else, and if she gave no name
+ * or has asked for deletion.
  */
 export const memberName = (accountId: AnyPgColumn): SQL<string | null> =>
   sql`member_name(${accountId})`;

@@ -52,6 +52,9 @@ export const professionals = pgTable(
     index('professionals_cities_index')
       .on(table.city_key)
       .where(sql`approved`),
+    index('professionals_withdrawn_index')
+      .on(table.id)
+      .where(sql`not approved and approved_name is not null`),
     index()
       .using('gin', table.search_terms)
       .with({ fastupdate: false })
@@ -110,6 +113,7 @@ export const appointments = pgTable(
     index().on(table.slot_id),
     index().on(table.member_id, table.starts_at, table.id),
     index().on(table.professional_id, table.starts_at, table.id),
+    index().on(table.member_id, table.professional_id),
     pgPolicy('involved_reads', {
       for: 'select',
       using: sql`${isCaller(table.member_id)} or ${isCallerProfessional(table.professional_id)}`,

@@ -70,6 +70,28 @@ test('a professional writes first only after a booking or an assigned care reque
   expect((await open(assigned)).body).toMatchObject({ member_id: assigned.id, open: true });
 });
 
+test.each([
+  ['cancelled', 48, 403],
+  ['declined', 48, 403],
+  ['requested', -1, 403],
+  ['confirmed', -48, 200],
+])(
+  'writing first after a visit that is %s, %i hours ahead, gives %i',
+  async (status, hours, expected) => {
+    const { member, professional, id } = await startThread(server);
+    const { id: slot_id, ...slot } = await addSlot(server, professional.professionalId, hours);
+    await server.db
+      .insert(appointments)
+      .values({ ...slot, slot_id, member_id: member.id, reason: 'A check-up', status });
+    expect((await professional.post('/conversations', { member_id: member.id })).status).toBe(
+      expected,
+    );
+    expect(await (await connect(server, professional)).send(id, 'Hello')).toMatchObject(
+      expected === 200 ? { type: 'message.ack' } : { code: 'forbidden' },
+    );
+  },
+);
+
 test('a thread stays readable, but takes nothing new, once approval is withdrawn', async () => {
   const { member, professional, id } = await startThread(server);
   const socket = await connect(server, member);

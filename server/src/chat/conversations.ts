@@ -6,7 +6,7 @@ import { ApiError, notFound } from '../errors';
 import type { Caller } from '../http/access';
 import { pagingBy } from '../http/paging';
 import { asMessage } from './messages';
-import { cannotWriteFirst, looksAfter, standingOf } from './standing';
+import { cannotWriteFirst, mayWriteFirst, standingOf } from './standing';
 import { conversations, messages } from './tables';
 
 const paging = pagingBy(conversations.last_sent_at, conversations.id, 'desc');
@@ -95,7 +95,7 @@ export async function openConversation(
   if (professional.professional_user_id === member_id)
     throw new ApiError(400, 'own_profile', 'You cannot message yourself.');
   const pair = { ...professional, member_id };
-  if (!asMember && !(await looksAfter(caller, pair))) throw cannotWriteFirst();
+  if (!asMember && !(await mayWriteFirst(caller, pair))) throw cannotWriteFirst();
 
   await db.insert(conversations).values(pair).onConflictDoNothing();
   const [conversation] = await select(caller, withPerson);

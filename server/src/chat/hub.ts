@@ -1,10 +1,14 @@
-import { inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { onSignInEnded } from '../account/signIns';
 import { SIGN_IN_ENDED, sqlState } from '../db/errors';
 import type { Services } from '../subject';
-import { asMessage, MESSAGE_CHANNEL, type Announcement } from './messages';
+import { asMessage } from './messages';
 import type { Peer } from './peer';
 import { messages } from './tables';
+
+/** Where the SQL function `store_messages` tells every instance of a new message, as JSON. */
+const MESSAGE_CHANNEL = 'chat_message';
+type Announcement = [messageId: string, fromSocketId: string, ...accountIds: string[]];
 
 export const PULSE_MS = 30_000;
 const BATCH_SIZE = 500;
@@ -84,7 +88,7 @@ export class Hub {
         const rows = await this.services.database.asServer
           .select()
           .from(messages)
-          .where(inArray(messages.id, ids));
+          .where(sql`${messages.id} = any(${sql.param(ids)})`);
         const byId = new Map(rows.map(row => [row.id, asMessage(row)]));
         for (const { messageId, peers } of batch) {
           const message = byId.get(messageId);

@@ -7,6 +7,7 @@ import { asApiError } from '../http/errorReplies';
 import type { Routes } from '../subject';
 import { Hub } from './hub';
 import { sendMessage } from './messages';
+import { MessageStore } from './messageStore';
 import { Peer } from './peer';
 
 /** Far above the longest message, so that a merely long one is refused in words. */
@@ -42,6 +43,7 @@ function answerInTurn({ socket }: Peer, answer: (text: string) => Promise<void>)
 
 export const socketRoutes: Routes = async app => {
   const hub = new Hub(app.services);
+  const store = new MessageStore(app.services.database.asServer);
   const countFrame = app.createRateLimit({ max: app.services.settings.REQUESTS_PER_MINUTE });
   await hub.start();
   await app.register(websocket, {
@@ -57,7 +59,7 @@ export const socketRoutes: Routes = async app => {
       const limit = await countFrame(request);
       if (!limit.isAllowed && limit.isExceeded) throw tooManyRequests(limit.ttlInSeconds);
       const frame = readFrame(json);
-      const message = await sendMessage(peer.caller, frame, peer.id);
+      const message = await sendMessage(store, peer.caller, frame, peer.id);
       peer.send({ type: 'message.ack', tempId: frame.tempId, ...message });
     } catch (err) {
       const { status, code, message } = asApiError(err as FastifyError);

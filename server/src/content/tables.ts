@@ -43,7 +43,15 @@ export const articles = pgTable(
     /** The file that a starter article came from, so that it is installed only once. */
     starter: text().unique(),
   },
-  table => [index().on(table.published_at, table.id), ...publishedForAll()],
+  table => [
+    index().on(table.published_at, table.id),
+    index().on(table.created_at, table.id),
+    index().on(table.validated_by),
+    index('articles_unvalidated_index')
+      .on(table.published_at, table.id)
+      .where(sql`published and validated_by is null`),
+    ...publishedForAll(),
+  ],
 );
 
 export const reels = pgTable(

@@ -14,7 +14,7 @@ import {
   type CareRequestStage,
   type Page,
 } from '@marea/core';
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { isCallerProfessional, memberName, professionalName } from '../booking/sql';
 import { isCaller } from '../db/columns';
@@ -22,9 +22,9 @@ import type { Db } from '../db/database';
 import { pageQuerySchema, pagingBy } from '../http/paging';
 import type { Routes } from '../subject';
 import { assignRequest, moveRequest, submitRequest } from './changes';
-import { careRequests } from './tables';
+import { careRequests, hasStatus } from './tables';
 
-const { id, member_id, kind, assigned_to, status, created_at } = careRequests;
+const { id, member_id, kind, assigned_to, created_at } = careRequests;
 const oldestFirst = pagingBy(created_at, id, 'asc');
 const newestFirst = pagingBy(created_at, id, 'desc');
 
@@ -46,7 +46,7 @@ async function list(
       position: paging.position,
     })
     .from(careRequests)
-    .where(and(whose, stage && inArray(status, CARE_REQUEST_STAGES[stage]), paging.after(cursor)))
+    .where(and(whose, stage && hasStatus(CARE_REQUEST_STAGES[stage]), paging.after(cursor)))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   return paging.page(rows, cursor);

@@ -1,5 +1,11 @@
-import { CARE_REQUEST_KINDS, CARE_REQUEST_STATUSES, CONTACT_PREFERENCES } from '@marea/core';
-import { sql } from 'drizzle-orm';
+import {
+  CARE_REQUEST_KINDS,
+  CARE_REQUEST_STAGES,
+  CARE_REQUEST_STATUSES,
+  CONTACT_PREFERENCES,
+  type CareRequestStatus,
+} from '@marea/core';
+import { sql, type SQL } from 'drizzle-orm';
 import { boolean, check, index, pgEnum, pgPolicy, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { accountReference } from '../account/tables';
 import { callerIsApproved, isCallerProfessional } from '../booking/sql';
@@ -9,6 +15,10 @@ import { callerIsAdmin, instant, isCaller, now } from '../db/columns';
 export const careRequestKinds = pgEnum('care_request_kind', CARE_REQUEST_KINDS);
 export const contactPreferences = pgEnum('contact_preference', CONTACT_PREFERENCES);
 export const careRequestStatuses = pgEnum('care_request_status', CARE_REQUEST_STATUSES);
+
+/** Spelt out, since a prepared statement cannot match a parameter to a partial index. */
+export const hasStatus = (statuses: readonly CareRequestStatus[]): SQL =>
+  sql.raw(`status in (${statuses.map(status => `'${status}'`).join(', ')})`);
 
 /**
  * Callers can only read it: each write locks rows of other people, so it runs as the server.
@@ -30,7 +40,13 @@ export const careRequests = pgTable(
   table => [
     index().on(table.member_id, table.created_at, table.id),
     index().on(table.assigned_to, table.created_at, table.id),
-    index().on(table.status, table.created_at, table.id),
+    index().on(table.created_at, table.id),
+    // Under a policy PostgreSQL will not search an index by an enum, but it will pick a partial one.
+    ...Object.entries(CARE_REQUEST_STAGES).map(([stage, statuses]) =>
+      index(`care_requests_${stage}_index`)
+        .on(table.created_at, table.id)
+        .where(hasStatus(statuses)),
+    ),
     check('consent_given', sql`consent`),
     check(
       'open_request_has_holder',
