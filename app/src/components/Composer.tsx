@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { composer } from '@i18n/chat';
 import { LIMITS } from '@marea/core';
 import { useOnline } from '@store/connection';
@@ -23,13 +23,17 @@ interface ComposerProps {
 
 const { lineHeight } = typography.body;
 const MAX_LINES = 5;
-const ROUGH_LINE_LENGTH = 32;
+const ROUGH_LETTER_WIDTH = 8;
+/** The screen's margins, the field's padding and the Send button. */
+const BESIDE_TEXT = 2 * space.lg + 2 * space.md + space.sm + size.button;
 
 /** A browser does not grow the field by itself, so it is told roughly how many lines to show. */
-function linesFor(text: string): number {
+function useLinesFor(text: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const letters = (Math.min(width, size.content) - BESIDE_TEXT) / (ROUGH_LETTER_WIDTH * fontScale);
   const lines = text
     .split('\n', MAX_LINES)
-    .reduce((sum, line) => sum + (Math.ceil(line.length / ROUGH_LINE_LENGTH) || 1), 0);
+    .reduce((sum, line) => sum + (Math.ceil(line.length / letters) || 1), 0);
   return Math.min(lines, MAX_LINES);
 }
 
@@ -58,7 +62,7 @@ export function Composer(props: ComposerProps): ReactElement {
             placeholderTextColor={useColors().quiet}
             keyboardAppearance={useIsDark() ? 'dark' : 'light'}
             maxFontSizeMultiplier={2}
-            numberOfLines={linesFor(value)}
+            numberOfLines={useLinesFor(value)}
             value={value}
             onChangeText={onChange}
             style={[field.value, styles.input]}

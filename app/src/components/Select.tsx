@@ -1,11 +1,12 @@
 import { createContext, type ReactElement, useContext, useEffect, useRef, useState } from 'react';
-import { Keyboard, Pressable, View, type ViewProps } from 'react-native';
+import { Keyboard, Pressable, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { common } from '@i18n/common';
-import { canReachDropdown, enterDropdown, unseen } from '@platform/dropdown';
+import { anchorShift, canReachDropdown, enterDropdown, unseen } from '@platform/dropdown';
 import { radius, size, space, themedStyles } from '@theme/index';
 import { Icon, type Option, Sheet, Tappable, Text } from './ui';
 import { Field, type FieldProps, useFieldStyles } from './ui/Field';
+import { shrinkable } from './ui/Text';
 
 interface SelectProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
@@ -62,12 +63,17 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
   const styles = useStyles();
   const { box, invalid } = useFieldStyles();
   const dropdown = useRef<IDropdownRef>(null);
+  const frame = useRef<View>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [side, setSide] = useState<'top' | 'bottom'>('bottom');
   const [inSheet, setInSheet] = useState(false);
   const chosen = options.findIndex(option => option.value === value);
   const shown = options[chosen]?.label ?? placeholder;
 
   async function open(): Promise<void> {
     Keyboard.dismiss();
+    // Left to itself, the library opens downwards with room for only one row.
+    frame.current?.measureInWindow((_x, y) => setSide(y > windowHeight / 2 ? 'top' : 'bottom'));
     if (await canReachDropdown()) dropdown.current?.open();
     else setInSheet(true);
   }
@@ -80,7 +86,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
 
   return (
     <Field {...field}>
-      <View>
+      <View ref={frame} collapsable={false}>
         <ListContext value={{ label: field.label, chosen, choose }}>
           <Tappable
             aria-label={`${field.label}, ${shown}`}
@@ -99,6 +105,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
             valueField="value"
             placeholder=""
             onChange={option => onChange(option.value)}
+            dropdownPosition={side}
             inverted={false}
             autoScroll={false}
             style={[styles.anchor, unseen]}
@@ -123,9 +130,16 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
 }
 
 const useStyles = themedStyles(colors => ({
-  fill: { flex: 1 },
+  fill: { ...shrinkable, flex: 1 },
   trigger: { paddingLeft: space.md, paddingRight: space.sm, paddingVertical: space.xs },
-  anchor: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, zIndex: -1 },
+  anchor: {
+    position: 'absolute',
+    top: -anchorShift,
+    right: 0,
+    bottom: anchorShift,
+    left: 0,
+    zIndex: -1,
+  },
   list: {
     overflow: 'hidden',
     borderRadius: radius.control,

@@ -1,17 +1,32 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@i18n/common';
 import { showFailure, useOverlays } from '@store/overlays';
 import { column, radius, size, space, themedStyles } from '@theme/index';
 import { IconButton, Tappable, Text } from './ui';
+import { shrinkable } from './ui/Text';
 
 const SHORT_MS = 3_500;
 const LONG_MS = 8_000;
 
 const dismiss = (): void => useOverlays.setState({ toast: null });
 
-export function ToastHost(): ReactElement | null {
+/** Always mounted, since a view that came with the toast would not know that the keyboard is up. */
+export function ToastHost(): ReactElement {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-useSafeAreaInsets().bottom}
+      pointerEvents="box-none"
+      style={useStyles().room}
+    >
+      <CurrentToast />
+    </KeyboardAvoidingView>
+  );
+}
+
+function CurrentToast(): ReactElement | null {
   const toast = useOverlays(state => state.toast);
   const lift = useOverlays(state => Math.max(state.footerTop, size.tabBar)) + space.md;
   const styles = useStyles();
@@ -30,7 +45,7 @@ export function ToastHost(): ReactElement | null {
     toast.undo?.().catch(showFailure);
   };
   return (
-    <View pointerEvents="box-none" style={[styles.host, { bottom: insets.bottom + lift }]}>
+    <View pointerEvents="box-none" style={[styles.host, { marginBottom: insets.bottom + lift }]}>
       <View style={styles.toast}>
         <Text role={toast.failed ? 'alert' : 'status'} color="onToast" style={styles.message}>
           {toast.message}
@@ -49,7 +64,8 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = themedStyles(colors => ({
-  host: { position: 'absolute', left: space.lg, right: space.lg },
+  room: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, justifyContent: 'flex-end' },
+  host: { marginHorizontal: space.lg },
   toast: {
     ...column,
     flexDirection: 'row',
@@ -58,6 +74,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { ...shrinkable, flex: 1, paddingVertical: space.md },
   undo: { justifyContent: 'center', paddingHorizontal: space.sm },
 }));

@@ -1,7 +1,10 @@
-import { AccessibilityInfo, Platform, type View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform, StatusBar, type View, type ViewStyle } from 'react-native';
 
 /** Hides the dropdown library's own trigger, and leaves it there to be measured. */
 export const unseen: ViewStyle = { opacity: 0 };
+
+/** The library adds Android's status bar to a position that, edge to edge, already includes it. */
+export const anchorShift = StatusBar.currentHeight ?? 0;
 
 /** The library wraps its list in one accessible view, and VoiceOver cannot enter such a view. */
 export async function canReachDropdown(): Promise<boolean> {

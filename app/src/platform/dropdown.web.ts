@@ -3,6 +3,8 @@ import type { View, ViewStyle } from 'react-native';
 /** Unlike no opacity, this also takes it out of the keyboard's way. */
 export const unseen = { visibility: 'hidden' } as ViewStyle;
 
+export const anchorShift = 0;
+
 export async function canReachDropdown(): Promise<boolean> {
   return true;
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type ColorName, type IconName, radius, size, space, useColors } from '@theme/index';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
-import { Text } from './Text';
+import { shrinkable, Text } from './Text';
 
 const VARIANTS = {
   primary: { ground: 'brand', ink: 'onAccent' },
@@ -13,7 +13,7 @@ const VARIANTS = {
   plainDanger: { ground: null, ink: 'danger' },
 } as const;
 
-interface ButtonProps extends TappableProps {
+export interface ButtonProps extends TappableProps {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   fill: { flexGrow: 1, flexShrink: 1 },
-  label: { flexShrink: 1 },
+  label: shrinkable,
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
 });

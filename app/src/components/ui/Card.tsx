@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles } from '@theme/index';
 import { Row, Stack } from './Layout';
-import { Text } from './Text';
+import { shrinkable, Text } from './Text';
 
 interface CardProps extends ViewProps {
   title?: string;
@@ -50,5 +50,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   raised: { boxShadow: '0 6px 18px rgba(60, 20, 40, 0.10)' },
-  title: { flexShrink: 1 },
+  title: shrinkable,
 }));

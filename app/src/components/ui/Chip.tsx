@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { type IconName, radius, space, themedStyles } from '@theme/index';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
-import { Text } from './Text';
+import { shrinkable, Text } from './Text';
 
 interface ChipProps extends TappableProps {
   label: string;
@@ -46,11 +46,12 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
-  label: { flexShrink: 1 },
+  label: shrinkable,
 }));

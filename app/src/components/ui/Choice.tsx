@@ -22,6 +22,9 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** A segment cannot grow wider, and larger text would break inside its one word. */
+const SEGMENT_TEXT_SCALE = 1.4;
+
 /** One of two to four short options, side by side. */
 export function Segments<Value extends string | number>({
   label,
@@ -40,7 +43,12 @@ export function Segments<Value extends string | number>({
           onPress={() => onChange(option.value)}
           style={[styles.segment, option.value === value && styles.chosen]}
         >
-          <Text variant="label" centred color={option.value === value ? 'brand' : 'quiet'}>
+          <Text
+            variant="label"
+            centred
+            maxFontSizeMultiplier={SEGMENT_TEXT_SCALE}
+            color={option.value === value ? 'brand' : 'quiet'}
+          >
             {option.label}
           </Text>
         </Tappable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type IconName, radius, space, useColors } from '@theme/index';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
-import { Text } from './Text';
+import { shrinkable, Text } from './Text';
 
 /** An accent colour that has a wash. */
 export type Tone =
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.round,
   },
-  shrink: { flexShrink: 1 },
+  shrink: shrinkable,
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.control },
 });

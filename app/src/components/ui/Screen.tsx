@@ -1,16 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useContext } from 'react';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@i18n/common';
 import { useOnline } from '@store/connection';
 import { column, space, themedStyles } from '@theme/index';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenFooter } from './ScreenFooter';
-import { Text } from './Text';
+import { shrinkable, Text } from './Text';
 
 interface ScreenProps {
   title: string;
@@ -22,7 +23,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the child is a list that scrolls by itself; give it `listContent`. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** What being offline means on this screen. */
   offlineMessage?: string;
   /** False on a screen with nowhere to go back to. Tabs never show the arrow. */
@@ -46,7 +47,12 @@ export function Screen(props: ScreenProps): ReactElement {
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The keyboard covers the home bar, so the room kept for that bar counts towards it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safe.paddingBottom}
+      style={styles.page}
+    >
       <View style={[styles.fill, safe]}>
         <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
           {back && (
@@ -56,7 +62,7 @@ export function Screen(props: ScreenProps): ReactElement {
             role="heading"
             variant={back ? 'heading' : 'title'}
             numberOfLines={2}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -69,14 +75,9 @@ export function Screen(props: ScreenProps): ReactElement {
           </View>
         )}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={listContent}
-          >
+          <FormScroll ref={scrollRef} contentContainerStyle={listContent}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -99,6 +100,7 @@ export const { listContent } = StyleSheet.create({
 const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  title: { ...shrinkable, flex: 1 },
   header: { ...column, minHeight: 56, paddingLeft: space.lg, paddingRight: space.sm },
   headerWithBack: { paddingLeft: space.xs },
   pinned: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@i18n/common';
 import { column, radius, space, themedStyles } from '@theme/index';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { shrinkable, Text } from './Text';
 
 interface SheetProps {
   visible: boolean;
@@ -27,6 +28,8 @@ export function Sheet({ visible, title, onClose, onHidden, children }: SheetProp
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
+      // A keyboard that is already up would cover the sheet.
+      onModalWillShow={() => Keyboard.dismiss()}
       onModalHide={onHidden}
       animationInTiming={250}
       animationOutTiming={200}
@@ -37,6 +40,7 @@ export function Sheet({ visible, title, onClose, onHidden, children }: SheetProp
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
         style={[styles.room, { paddingTop: insets.top + space.xl }]}
       >
@@ -50,13 +54,7 @@ export function Sheet({ visible, title, onClose, onHidden, children }: SheetProp
             </Text>
             <IconButton icon="close" color="quiet" label={common.close} onPress={onClose} />
           </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -74,6 +72,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
-  title: { flex: 1 },
+  title: { ...shrinkable, flex: 1 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
 }));

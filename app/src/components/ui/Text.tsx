@@ -25,6 +25,9 @@ export function Text({
   );
 }
 
+/** For text in a row. Without the width, one long word makes a browser push its neighbours out. */
+export const shrinkable = { flexShrink: 1, minWidth: 0 } as const;
+
 const styles = StyleSheet.create({ ...typography, centred: { textAlign: 'center' } });
 
 const useInk = themedStyles(

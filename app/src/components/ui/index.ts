@@ -1,9 +1,10 @@
-export { Button, IconButton } from './Button';
+export { Button, type ButtonProps, IconButton } from './Button';
 export { Card, Section } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { Checkbox, type Option, Segments, Stepper } from './Choice';
 export { DateField, TimeField } from './DateField';
 export { ErrorBoundary } from './ErrorBoundary';
+export { FormScroll } from './FormScroll';
 export { GradientHeader } from './Gradient';
 export { Icon, MoodFace } from './Icon';
 export { Divider, Row, Stack } from './Layout';

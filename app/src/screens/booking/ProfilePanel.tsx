@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { QueryView } from '@components/QueryView';
-import { listContent, Notice } from '@components/ui';
+import { FormScroll, listContent, Notice } from '@components/ui';
 import { useOwnProfessional } from '@hooks/queries/booking';
 import { application as text } from '@i18n/booking';
 import { ProfileForm } from './components/ProfileForm';
@@ -9,11 +8,7 @@ import { ProfileForm } from './components/ProfileForm';
 export function ProfilePanel(): ReactElement {
   const query = useOwnProfessional();
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={listContent}
-    >
+    <FormScroll contentContainerStyle={listContent}>
       <QueryView query={query}>
         {own => (
           <>
@@ -26,6 +21,6 @@ export function ProfilePanel(): ReactElement {
           </>
         )}
       </QueryView>
-    </ScrollView>
+    </FormScroll>
   );
 }

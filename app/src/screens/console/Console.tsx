@@ -1,4 +1,5 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Chip, ChipGroup, ErrorBoundary, Screen } from '@components/ui';
 import { type MayDiscard, UnsavedForms } from '@hooks/useDiscardGuard';
 import { consoles } from '@i18n/care';
@@ -10,9 +11,12 @@ interface ConsoleProps {
   panels: readonly [Panel, ...Panel[]];
 }
 
-/** A screen of tabs. They wrap, so that none is hidden off the edge. */
+const LARGE_TEXT = 1.2;
+
+/** A screen of tabs. They wrap, unless large text would leave no room under their rows. */
 export function Console({ title, panels }: ConsoleProps): ReactElement {
   const [[open, Content], setPanel] = useState(panels[0]);
+  const largeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const [unsaved] = useState(() => new Set<MayDiscard>());
 
   async function show(panel: Panel): Promise<void> {
@@ -37,7 +41,20 @@ export function Console({ title, panels }: ConsoleProps): ReactElement {
     </ChipGroup>
   );
   return (
-    <Screen title={title} pinned={tabs} scroll={false} offlineMessage={consoles.offline}>
+    <Screen
+      title={title}
+      pinned={
+        largeText ? (
+          <ScrollView horizontal keyboardShouldPersistTaps="handled">
+            {tabs}
+          </ScrollView>
+        ) : (
+          tabs
+        )
+      }
+      scroll={false}
+      offlineMessage={consoles.offline}
+    >
       <ErrorBoundary key={open}>
         <UnsavedForms value={unsaved}>
           <Content />
