@@ -103,3 +103,30 @@ test('a failed message and a draft survive a reload, and Retry sends once', asyn
   const { items } = await professional.call('GET', `/messages?conversation_id=${id}`);
   expect(items).toHaveLength(2);
 });
+
+test('Messages lists a thread whose very first message failed', async ({ page, server }) => {
+  const professional = await newProfessional(server);
+  let dropping = true;
+  await page.routeWebSocket(/\/ws/, socket => {
+    const upstream = socket.connectToServer();
+    socket.onMessage(frame => dropping || upstream.send(frame));
+  });
+  await signIn(page, await newMember(server.url));
+  await openFromCare(page, 'Messages');
+  await startThread(page, professional);
+  await checkScreen(page, 'conversation-empty');
+  await field(page).fill('A first question');
+  await send(page);
+  await expect(bubble(page, 'You', 'first')).toContainText('Sending');
+
+  await page.reload();
+  dropping = false;
+  await openFromCare(page, 'Messages');
+  await expect(button(page, professional.name)).toContainText(/You: A first question.*Failed/);
+  await button(page, professional.name).click();
+  await button(page, 'Retry').click();
+  await expect(bubble(page, 'You', 'first')).toContainText('Sent');
+  await button(page, 'Back').click();
+  await expect(button(page, professional.name)).toHaveCount(1);
+  await expect(button(page, professional.name)).not.toContainText('Failed');
+});

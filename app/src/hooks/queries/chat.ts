@@ -1,7 +1,9 @@
 import {
   useMutation,
   type UseMutationResult,
+  useQueries,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -30,8 +32,19 @@ export function useUnsent(messenger: Messenger): Unsent[] {
   return useStore(messenger.outbox.store);
 }
 
-export function useConversations(side: ConversationSide): Pages<Conversation> {
-  return usePages(queryKeys.conversations('list', side), cursor => listConversations(side, cursor));
+/** The server lists a thread once it has a message, so those with only `unsent` ones are added. */
+export function useConversations(side: ConversationSide, unsent: Unsent[]): Pages<Conversation> {
+  const pages = usePages(queryKeys.conversations('list', side), cursor =>
+    listConversations(side, cursor),
+  );
+  const missing = new Set(pages.items && unsent.map(message => message.conversationId));
+  for (const { id } of pages.items ?? []) missing.delete(id);
+  const unlisted = useQueries({
+    queries: [...missing].map(conversationId => conversationQuery({ conversationId })),
+  })
+    .flatMap(({ data }) => data ?? [])
+    .filter(({ member_id }) => (member_id === signedInId()) === (side === 'member'));
+  return { ...pages, items: pages.items && [...unlisted, ...pages.items] };
 }
 
 function fetchConversation(target: ConversationTarget): Promise<Conversation> {
@@ -46,12 +59,16 @@ export function rememberConversation(conversation: Conversation): void {
   queryClient.setQueryData(queryKeys.conversations('one', target), conversation);
 }
 
-export function useConversation(target: ConversationTarget): UseQueryResult<Conversation> {
-  return useQuery({
+function conversationQuery(target: ConversationTarget): UseQueryOptions<Conversation> {
+  return {
     queryKey: queryKeys.conversations('one', target),
     queryFn: () => fetchConversation(target),
     staleTime: 0,
-  });
+  };
+}
+
+export function useConversation(target: ConversationTarget): UseQueryResult<Conversation> {
+  return useQuery(conversationQuery(target));
 }
 
 /** Oldest first. Each fetch adds to what is known, so a push that overtakes it is not lost. */

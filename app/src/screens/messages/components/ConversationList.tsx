@@ -11,16 +11,18 @@ import {
 import { chat } from '@i18n/chat';
 import { dayAndTime } from '@i18n/time';
 import type { Conversation, ConversationSide } from '@marea/core';
+import type { Unsent } from '../../../chat/outbox';
 
 interface RowProps {
   conversation: Conversation;
   accountId: string;
-  failed: boolean;
+  unsent: Unsent[];
 }
 
-function ConversationRow({ conversation, accountId, failed }: RowProps): ReactElement {
+function ConversationRow({ conversation, accountId, unsent }: RowProps): ReactElement {
   const navigation = useNavigation();
   const { id, name, member_id, last_message: last } = conversation;
+  const failed = unsent.some(each => each.state === 'failed');
   const open = (): void => {
     rememberConversation(conversation);
     navigation.navigate('Conversation', { conversationId: id });
@@ -44,6 +46,11 @@ function ConversationRow({ conversation, accountId, failed }: RowProps): ReactEl
                 </Text>
               </>
             )}
+            {!last && unsent[0] && (
+              <Text variant="small" numberOfLines={2}>
+                {chat.preview(unsent[0].body)}
+              </Text>
+            )}
             {failed && <Badge tone="danger" icon="warning" label={chat.states.failed} />}
           </Stack>
         </Row>
@@ -59,16 +66,16 @@ interface ListProps {
 
 export function ConversationList({ side, empty }: ListProps): ReactElement {
   const messenger = useMessenger();
-  const failed = useUnsent(messenger).filter(each => each.state === 'failed');
+  const unsent = useUnsent(messenger);
   return (
     <PagedList
-      pages={useConversations(side)}
+      pages={useConversations(side, unsent)}
       empty={empty}
       renderItem={conversation => (
         <ConversationRow
           conversation={conversation}
           accountId={messenger.accountId}
-          failed={failed.some(each => each.conversationId === conversation.id)}
+          unsent={unsent.filter(each => each.conversationId === conversation.id)}
         />
       )}
     />
