@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 import type { Pages } from '@hooks/queries/usePages';
-import { common } from '@i18n/common';
 import { useOnline } from '@store/connection';
 import { space } from '@theme/index';
-import { Button, ErrorState, listContent, Skeleton, Stack } from './ui';
+import { ShowMore } from './ShowMore';
+import { ErrorState, listContent, Skeleton, Stack } from './ui';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
@@ -47,16 +47,7 @@ export function PagedList<Item extends { id: string }>({
         ) : null
       }
       ListEmptyComponent={items ? empty : error ? null : <Skeleton />}
-      ListFooterComponent={
-        pages.more ? (
-          <Button
-            variant="plain"
-            label={common.showMore}
-            busy={pages.loadingMore}
-            onPress={pages.loadMore}
-          />
-        ) : null
-      }
+      ListFooterComponent={pages.more ? <ShowMore pages={pages} /> : null}
       onEndReached={error ? undefined : pages.loadMore}
       refreshing={refreshing}
       onRefresh={refresh}

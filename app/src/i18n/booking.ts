@@ -65,8 +65,7 @@ export const booking = {
 export const appointments = {
   title: 'Appointments',
   offline: 'You’re offline. This list may be out of date, and changes need a connection.',
-  upcoming: 'Upcoming',
-  past: 'Past',
+  segments: { upcoming: 'Upcoming', past: 'Past' },
   empty: {
     member: {
       upcoming: { title: 'Nothing coming up', body: 'Find a professional and book an open slot.' },
@@ -87,7 +86,7 @@ export const appointments = {
   },
   unlisted:
     'This professional is not in the Directory at the moment. Check with them before you go.',
-  tooLate: `It starts within ${CANCEL_NOTICE_HOURS} hours, so it can no longer be cancelled here.`,
+  tooLate: `It starts within ${CANCEL_NOTICE_HOURS} hours, so it can no longer be cancelled here. If you cannot go, send them a message.`,
   confirm: 'Confirm',
   decline: 'Decline',
   cancel: 'Cancel appointment',
@@ -139,6 +138,7 @@ export const application = {
   languages: 'Languages',
   languagesHint: 'Separate them with commas.',
   bio: 'Bio (optional)',
+  checkFields: 'Not saved yet. Check the fields above.',
   send: 'Send application',
   saved: 'Profile saved',
   sent: 'Application sent',
@@ -150,9 +150,8 @@ export const application = {
 };
 
 export const approvals = {
-  label: 'Professionals',
-  waiting: 'Waiting',
-  approved: 'Approved',
+  filter: 'Professionals to show',
+  segments: { waiting: 'Waiting', approved: 'Approved' },
   approve: 'Approve',
   withdraw: 'Withdraw approval',
   done: (name: string, approved: boolean): string =>
@@ -160,8 +159,10 @@ export const approvals = {
   email: (address: string | null, confirmed: boolean): string =>
     address ? `${address}${confirmed ? '' : ' (unconfirmed)'}` : 'No email address',
   formerly: (name: string): string => `Last approved as ${name}.`,
-  noneWaiting: { title: 'Nobody is waiting', body: 'Applications from Settings appear here.' },
-  noneApproved: { title: 'Nobody is approved yet', body: 'Approve an application under Waiting.' },
+  empty: {
+    waiting: { title: 'Nobody is waiting', body: 'Applications from Settings appear here.' },
+    approved: { title: 'Nobody is approved yet', body: 'Approve an application under Waiting.' },
+  },
   ask: {
     title: 'Withdraw approval?',
     body: 'They leave the Directory and take no new bookings. Existing appointments stay, with a warning.',

@@ -46,6 +46,10 @@ export const review = {
   intro: 'Read an article in full. If it is accurate, validate it, and members will see the badge.',
   emptyTitle: 'Nothing to review',
   emptyBody: 'New and edited articles appear here once they are published.',
+  unapproved: {
+    title: 'Waiting for approval',
+    body: 'You can validate articles once an admin has approved your profile.',
+  },
   validate: 'Validate this article',
   question: {
     title: 'Validate this article?',

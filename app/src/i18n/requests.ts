@@ -65,7 +65,7 @@ export const ownRequests = {
 
 export const assignedRequests = {
   filter: 'Requests to show',
-  stages: { active: 'Open', closed: 'Closed' },
+  segments: { active: 'Open', closed: 'Closed' },
   unnamed: 'A member',
   accept: 'Accept',
   accepted: 'Request accepted',
@@ -88,7 +88,7 @@ export const assignedRequests = {
 
 export const assigning = {
   filter: 'Requests to show',
-  stages: { waiting: 'Waiting', active: 'Assigned', closed: 'Closed' },
+  segments: { waiting: 'Waiting', active: 'Assigned', closed: 'Closed' },
   holder: (name: string): string => `With ${name}`,
   assign: 'Assign',
   reassign: 'Reassign',
@@ -112,7 +112,7 @@ export const assigning = {
 
 export const deletions = {
   filter: 'Deletions to show',
-  statuses: { pending: 'Pending', done: 'Done' },
+  segments: { pending: 'Pending', done: 'Done' },
   about: `These accounts are already closed. Any that you leave are erased after ${ERASE_AFTER_DAYS} days.`,
   account: (id: string): string => `Account ${id.slice(0, 8)}`,
   requested: (when: string): string => `Requested: ${when}`,

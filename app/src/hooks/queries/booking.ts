@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -11,6 +10,8 @@ import { AppState } from 'react-native';
 import type { Applicant, Appointment, AppointmentFilter, Professional, Slot } from '@marea/core';
 import { queryKeys } from '@api/queryKeys';
 import * as service from '@api/services/booking';
+import { useSession } from '@store/session';
+import { useChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
 const LOOK_AGAIN_MS = 10_000;
@@ -32,12 +33,20 @@ export function useProfessional(id: string): UseQueryResult<Professional> {
   });
 }
 
-export function useOwnProfessional(): UseQueryResult<Professional | null> {
+export function useOwnProfessional(enabled: boolean = true): UseQueryResult<Professional | null> {
   return useQuery({
     queryKey: queryKeys.professionals('own'),
     queryFn: service.fetchOwnProfessional,
+    enabled,
     staleTime: 0,
   });
+}
+
+/** Whether she has applied as a professional. An admin who applies keeps the role of admin. */
+export function useHasApplied(): boolean {
+  const role = useSession(session => session.account?.role);
+  const own = useOwnProfessional(role === 'admin').data;
+  return role === 'professional' || !!own;
 }
 
 export function useApplicants(approved: boolean): Pages<Applicant> {
@@ -76,14 +85,11 @@ export function useAppointments(filter: AppointmentFilter): Pages<Appointment> {
   );
 }
 
-/** Fetches the lists anew after a refusal too, which usually means that they are out of date. */
 export function useBookingChange<Input, Output>(
   change: (input: Input) => Promise<Output>,
 ): UseMutationResult<Output, Error, Input> {
-  const client = useQueryClient();
-  const lists = [queryKeys.professionals(), queryKeys.slots(), queryKeys.appointments()];
-  return useMutation({
-    mutationFn: change,
-    onSettled: () => lists.forEach(queryKey => void client.invalidateQueries({ queryKey })),
-  });
+  return useChange(
+    [queryKeys.professionals(), queryKeys.slots(), queryKeys.appointments()],
+    change,
+  );
 }

@@ -1,15 +1,10 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 import * as service from '@api/services/content';
 import { keptArticles, listArticles, openArticle } from '@api/services/keptArticles';
 import type { Article, ArticleCategory, ArticleSummary, ArticleText, Reel } from '@marea/core';
 import { useOnline } from '@store/connection';
+import { useChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
 export interface Shelf extends Pages<ArticleSummary> {
@@ -75,17 +70,8 @@ export function useAllReels(): Pages<Reel> {
 
 type Change<Input> = UseMutationResult<unknown, Error, Input>;
 
-/** Lists are fetched again after a refusal too, which often means that they were out of date. */
-function useChange<Input>(
-  queryKey: unknown[],
-  mutationFn: (input: Input) => Promise<unknown>,
-): Change<Input> {
-  const client = useQueryClient();
-  const refresh = (): Promise<void> => client.invalidateQueries({ queryKey });
-  return useMutation({ mutationFn, onSuccess: refresh, onError: () => void refresh() });
-}
-
-const articleLists = queryKeys.articles('list');
+const articleLists = [queryKeys.articles('list')];
+const reelLists = [queryKeys.reels()];
 
 interface ArticleSave {
   text: ArticleText;
@@ -110,13 +96,13 @@ export function useValidateArticle(): Change<Article> {
 }
 
 export function useUploadReel(): Change<service.ReelUpload> {
-  return useChange(queryKeys.reels(), service.uploadReel);
+  return useChange(reelLists, service.uploadReel);
 }
 
 export function usePublishReel(id: string): Change<boolean> {
-  return useChange(queryKeys.reels(), published => service.publishReel(id, published));
+  return useChange(reelLists, published => service.publishReel(id, published));
 }
 
 export function useDeleteReel(): Change<string> {
-  return useChange(queryKeys.reels(), service.deleteReel);
+  return useChange(reelLists, service.deleteReel);
 }

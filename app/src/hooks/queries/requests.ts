@@ -1,5 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { isUnreachable } from '@api/errors';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 import * as service from '@api/services/requests';
 import type {
@@ -12,6 +11,7 @@ import type {
   ListedCareRequest,
   NewCareRequest,
 } from '@marea/core';
+import { useChange } from './useChange';
 import { type Pages, usePages } from './usePages';
 
 export function useOwnRequests(kind: CareRequestKind): Pages<ListedCareRequest> {
@@ -38,34 +38,20 @@ export function useDeletions(status: DeletionRequest['status']): Pages<DeletionR
   );
 }
 
-/** A refusal refreshes the lists too: it often means that someone else got there first. */
-function useChange<Input, Result>(
-  queryKey: unknown[],
-  mutationFn: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  const client = useQueryClient();
-  const refresh = (): Promise<void> => client.invalidateQueries({ queryKey });
-  return useMutation({
-    mutationFn,
-    onSuccess: refresh,
-    onError: error => void (isUnreachable(error) || refresh()),
-  });
-}
-
 export function useSubmitRequest(): UseMutationResult<CareRequest, Error, NewCareRequest> {
-  return useChange(queryKeys.careRequests(), service.submitRequest);
+  return useChange([queryKeys.careRequests()], service.submitRequest);
 }
 
 export function useMoveRequest(
   id: string,
 ): UseMutationResult<CareRequest, Error, CareRequestStatus> {
-  return useChange(queryKeys.careRequests(), status => service.moveRequest(id, status));
+  return useChange([queryKeys.careRequests()], status => service.moveRequest(id, status));
 }
 
 export function useAssignRequest(id: string): UseMutationResult<CareRequest, Error, string> {
-  return useChange(queryKeys.careRequests(), to => service.assignRequest(id, to));
+  return useChange([queryKeys.careRequests()], to => service.assignRequest(id, to));
 }
 
 export function useCompleteDeletion(): UseMutationResult<DeletionRequest, Error, string> {
-  return useChange(queryKeys.deletionRequests(), service.completeDeletion);
+  return useChange([queryKeys.deletionRequests()], service.completeDeletion);
 }

@@ -2,11 +2,14 @@ import { lazy } from 'react';
 import type { Role } from '@marea/core';
 import type { Screens } from '../routes';
 
-/** A console's route exists only for its role. */
+const ProfessionalConsole = lazy(() => import('@screens/console/ProfessionalConsoleScreen'));
+
+/** A console's route exists only for its role. An admin may be a professional as well. */
 export const consoleScreens: Record<Role, Screens> = {
   member: {},
-  professional: {
-    ProfessionalConsole: lazy(() => import('@screens/console/ProfessionalConsoleScreen')),
+  professional: { ProfessionalConsole },
+  admin: {
+    AdminConsole: lazy(() => import('@screens/console/AdminConsoleScreen')),
+    ProfessionalConsole,
   },
-  admin: { AdminConsole: lazy(() => import('@screens/console/AdminConsoleScreen')) },
 };

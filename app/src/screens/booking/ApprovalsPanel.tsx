@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import type { Applicant } from '@marea/core';
 import { saveApproval } from '@api/services/booking';
-import { PagedList } from '@components/PagedList';
-import { Button, EmptyState, Notice, Segments } from '@components/ui';
+import { SegmentedList } from '@components/SegmentedList';
+import { Button, Notice } from '@components/ui';
 import { useApplicants, useBookingChange } from '@hooks/queries/booking';
 import { approvals as text } from '@i18n/booking';
 import { askToConfirm, showFailure, showToast } from '@store/overlays';
 import { Fact, ProfessionalCard } from './components/ProfessionalCard';
-
-const OPTIONS = (['waiting', 'approved'] as const).map(value => ({ value, label: text[value] }));
 
 function ApplicantCard({ applicant }: { applicant: Applicant }): ReactElement {
   const { id, name, kind, approved, approved_name, email, email_confirmed } = applicant;
@@ -38,15 +36,12 @@ function ApplicantCard({ applicant }: { applicant: Applicant }): ReactElement {
 export function ApprovalsPanel(): ReactElement {
   const [shown, setShown] = useState<'waiting' | 'approved'>('waiting');
   return (
-    <PagedList
+    <SegmentedList
+      text={text}
+      segment={shown}
+      onSegment={setShown}
       pages={useApplicants(shown === 'approved')}
-      header={<Segments label={text.label} options={OPTIONS} value={shown} onChange={setShown} />}
-      empty={
-        <EmptyState
-          icon="professional"
-          {...(shown === 'waiting' ? text.noneWaiting : text.noneApproved)}
-        />
-      }
+      emptyIcon="professional"
       renderItem={applicant => <ApplicantCard applicant={applicant} />}
     />
   );

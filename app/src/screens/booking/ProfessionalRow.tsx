@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListRow } from '@components/ui';
+import { useHasApplied } from '@hooks/queries/booking';
 import { application as text } from '@i18n/booking';
-import { useSession } from '@store/session';
 
 /** The row in Settings. It goes in a `RowGroup`. */
 export function ProfessionalRow(): ReactElement {
   const navigation = useNavigation();
-  const applied = useSession(session => session.account?.role === 'professional');
+  const applied = useHasApplied();
   return (
     <ListRow
       icon="professional"

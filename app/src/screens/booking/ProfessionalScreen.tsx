@@ -2,8 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Slot } from '@marea/core';
 import { PagedList } from '@components/PagedList';
-import { QueryView } from '@components/QueryView';
-import { Button, EmptyState, ListRow, Notice, RowGroup, Screen, Text } from '@components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  Skeleton,
+  Text,
+} from '@components/ui';
 import { useOpenSlots, useProfessional } from '@hooks/queries/booking';
 import { directory, profile as text, slotTime } from '@i18n/booking';
 import { useParams } from '@navigation/routes';
@@ -17,26 +26,30 @@ export function ProfessionalScreen(): ReactElement {
   const query = useProfessional(id);
   const slots = useOpenSlots(id);
   const [chosen, setChosen] = useState<Slot | null>(null);
-  const own = useSession(session => session.account?.id) === query.data?.user_id;
+  const professional = query.data;
+  const own = useSession(session => session.account?.id) === professional?.user_id;
+
+  if (!professional)
+    return (
+      <Screen title={text.title} offlineMessage={directory.offline}>
+        {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      </Screen>
+    );
 
   const header = (
     <>
-      <QueryView query={query}>
-        {professional => (
-          <ProfessionalCard professional={professional}>
-            {own ? (
-              <Notice message={text.own} />
-            ) : (
-              <Button
-                variant="secondary"
-                icon="message"
-                label={text.message}
-                onPress={() => navigation.navigate('Conversation', { professionalId: id })}
-              />
-            )}
-          </ProfessionalCard>
+      <ProfessionalCard professional={professional}>
+        {own ? (
+          <Notice message={text.own} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="message"
+            label={text.message}
+            onPress={() => navigation.navigate('Conversation', { professionalId: id })}
+          />
         )}
-      </QueryView>
+      </ProfessionalCard>
       <Text role="heading" variant="label" color="quiet">
         {text.slots}
       </Text>

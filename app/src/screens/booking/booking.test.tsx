@@ -9,6 +9,7 @@ import { renderWithDiary } from '../../../testing/diary';
 import { installMemoryApi } from '../../../testing/memoryApi';
 import { bookingRoutes } from '../../../testing/memoryApiBooking';
 import { rememberNotifications } from '../../../testing/notifee';
+import { AppointmentsScreen } from './AppointmentsScreen';
 import { ProfessionalScreen } from './ProfessionalScreen';
 
 const Stack = createNativeStackNavigator();
@@ -42,16 +43,16 @@ it('reminds her a day before an appointment, with no detail, until it is cancell
   await waitFor(() => expect(phone.times('appointment')).toEqual([]), PATIENT);
 });
 
-it('says "Slot just taken" on a 409, and books nothing', async () => {
-  const { professional, slots, appointments } = api.booking;
+async function startBooking() {
   await renderWithDiary(
     <NavigationContainer>
       <Stack.Navigator>
         <Stack.Screen
           name="Professional"
           component={ProfessionalScreen}
-          initialParams={{ id: professional.id }}
+          initialParams={{ id: api.booking.professional.id }}
         />
+        <Stack.Screen name="Appointments" component={AppointmentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
     {},
@@ -59,8 +60,21 @@ it('says "Slot just taken" on a 409, and books nothing', async () => {
   );
   await press('Book');
   fireEvent.changeText(await screen.findByLabelText('Reason for the visit'), 'Sample cramps');
-  slots[0].is_booked = true;
+}
+
+it('books the slot, and leads to Appointments', async () => {
+  await startBooking();
+  await press('Confirm booking');
+  expect(await screen.findByText('Requested', {}, PATIENT)).toBeTruthy();
+  // Not `toBeNull`: each time it fails it prints React's whole tree, which takes seconds.
+  await waitFor(() => expect(screen.queryByText('Book a slot')).not.toBeOnTheScreen(), PATIENT);
+  expect(api.booking.appointments).toMatchObject([{ reason: 'Sample cramps' }]);
+});
+
+it('says "Slot just taken" on a 409, and books nothing', async () => {
+  await startBooking();
+  api.booking.slots[0].is_booked = true;
   await press('Confirm booking');
   expect(await screen.findByText('Slot just taken', {}, PATIENT)).toBeTruthy();
-  expect(appointments).toEqual([]);
+  expect(api.booking.appointments).toEqual([]);
 });

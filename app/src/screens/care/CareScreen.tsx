@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, RowGroup, Screen, Section } from '@components/ui';
+import { useHasApplied } from '@hooks/queries/booking';
 import { care } from '@i18n/care';
 import { emergency } from '@i18n/common';
 import { showEmergency } from '@store/overlays';
@@ -7,7 +8,8 @@ import { useSession } from '@store/session';
 import { DestinationRow } from './DestinationRow';
 
 export function CareScreen(): ReactElement {
-  const role = useSession(session => session.account?.role);
+  const admin = useSession(session => session.account?.role === 'admin');
+  const professional = useHasApplied();
   return (
     <Screen
       title={care.title}
@@ -21,10 +23,11 @@ export function CareScreen(): ReactElement {
         />
       }
     >
-      {(role === 'professional' || role === 'admin') && (
+      {(professional || admin) && (
         <Section title={care.work}>
           <RowGroup>
-            <DestinationRow to={role === 'admin' ? 'AdminConsole' : 'ProfessionalConsole'} />
+            {admin && <DestinationRow to="AdminConsole" />}
+            {professional && <DestinationRow to="ProfessionalConsole" />}
           </RowGroup>
         </Section>
       )}

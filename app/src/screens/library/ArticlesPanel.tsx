@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PagedList } from '@components/PagedList';
+import { PublishCard } from '@components/PublishCard';
 import { Button, EmptyState } from '@components/ui';
 import { useAllArticles, usePublishArticle } from '@hooks/queries/content';
 import { categoryNames, editor, library, publishing } from '@i18n/content';
 import type { ArticleSummary } from '@marea/core';
 import { ValidatedBadge } from './components/ArticleRow';
-import { PublishCard } from './components/PublishCard';
 
 function ArticleCard({ article }: { article: ArticleSummary }): ReactElement {
   const navigation = useNavigation();
@@ -16,16 +16,13 @@ function ArticleCard({ article }: { article: ArticleSummary }): ReactElement {
       category={categoryNames[article.category]}
       publish={usePublishArticle(article.id)}
       badge={<ValidatedBadge article={article} />}
-    >
-      <Button
-        fill
-        variant="plain"
-        icon="edit"
-        label={publishing.edit}
-        aria-label={publishing.actOn(publishing.edit, article.title)}
-        onPress={() => navigation.navigate('ArticleEditor', { id: article.id })}
-      />
-    </PublishCard>
+      other={{
+        variant: 'plain',
+        icon: 'edit',
+        label: publishing.edit,
+        onPress: () => navigation.navigate('ArticleEditor', { id: article.id }),
+      }}
+    />
   );
 }
 

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PagedList } from '@components/PagedList';
 import { EmptyState, Notice, RowGroup } from '@components/ui';
+import { useOwnProfessional } from '@hooks/queries/booking';
 import { useReviewQueue } from '@hooks/queries/content';
 import { categoryNames, review } from '@i18n/content';
 import { ArticleRow } from './components/ArticleRow';
 
-export function ReviewPanel(): ReactElement {
+function Queue(): ReactElement {
   const navigation = useNavigation();
   const pages = useReviewQueue();
   return (
@@ -25,4 +26,9 @@ export function ReviewPanel(): ReactElement {
       )}
     />
   );
+}
+
+export function ReviewPanel(): ReactElement {
+  const waiting = useOwnProfessional().data?.approved === false;
+  return waiting ? <EmptyState icon="validated" {...review.unapproved} /> : <Queue />;
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PagedList } from '@components/PagedList';
+import { PublishCard } from '@components/PublishCard';
 import { Button, EmptyState } from '@components/ui';
 import { useAllReels, useDeleteReel, usePublishReel } from '@hooks/queries/content';
 import { common } from '@i18n/common';
-import { publishing, reels, reelUpload } from '@i18n/content';
+import { reels, reelUpload } from '@i18n/content';
 import type { Reel } from '@marea/core';
-import { PublishCard } from '@screens/library/components/PublishCard';
 import { askToConfirm, showFailure, showToast } from '@store/overlays';
 
 function ReelCard({ reel }: { reel: Reel }): ReactElement {
@@ -16,17 +16,18 @@ function ReelCard({ reel }: { reel: Reel }): ReactElement {
       await deletion.mutateAsync(reel.id).then(() => showToast(reelUpload.removed), showFailure);
   }
   return (
-    <PublishCard item={reel} category={reel.category} publish={usePublishReel(reel.id)}>
-      <Button
-        fill
-        variant="plainDanger"
-        icon="remove"
-        label={common.delete}
-        aria-label={publishing.actOn(common.delete, reel.title)}
-        busy={deletion.isPending}
-        onPress={remove}
-      />
-    </PublishCard>
+    <PublishCard
+      item={reel}
+      category={reel.category}
+      publish={usePublishReel(reel.id)}
+      other={{
+        variant: 'plainDanger',
+        icon: 'remove',
+        label: common.delete,
+        busy: deletion.isPending,
+        onPress: remove,
+      }}
+    />
   );
 }
 

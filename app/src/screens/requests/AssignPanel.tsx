@@ -1,26 +1,21 @@
 import { type ReactElement, useState } from 'react';
-import { PagedList } from '@components/PagedList';
-import { EmptyState, Segments, Text } from '@components/ui';
+import { SegmentedList } from '@components/SegmentedList';
+import { Text } from '@components/ui';
 import { useAllRequests } from '@hooks/queries/requests';
 import { assigning, kindNames } from '@i18n/requests';
 import { type CareRequestStage, nextCareRequestStatus } from '@marea/core';
 import { AssignButton } from './components/AssignButton';
 import { RequestCard } from './components/RequestCard';
-import { optionsOf } from './options';
 
 export function AssignPanel(): ReactElement {
   const [stage, setStage] = useState<CareRequestStage>('waiting');
   return (
-    <PagedList
+    <SegmentedList
+      text={assigning}
+      segment={stage}
+      onSegment={setStage}
       pages={useAllRequests(stage)}
-      header={
-        <Segments
-          label={assigning.filter}
-          options={optionsOf(assigning.stages)}
-          value={stage}
-          onChange={setStage}
-        />
-      }
+      emptyIcon="request"
       renderItem={request => (
         <RequestCard request={request} title={kindNames[request.kind]}>
           {!!request.professional_name && (
@@ -31,7 +26,6 @@ export function AssignPanel(): ReactElement {
           {nextCareRequestStatus(request.status, 'admin') && <AssignButton request={request} />}
         </RequestCard>
       )}
-      empty={<EmptyState icon="request" {...assigning.empty[stage]} />}
     />
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { PagedList } from '@components/PagedList';
-import { Button, EmptyState, Row, Segments } from '@components/ui';
+import { SegmentedList } from '@components/SegmentedList';
+import { Button, Row } from '@components/ui';
 import { useAssignedRequests, useMoveRequest } from '@hooks/queries/requests';
 import { assignedRequests as text, kindNames } from '@i18n/requests';
 import { type AssignedCareRequest, nextCareRequestStatus } from '@marea/core';
 import { askToConfirm, showFailure, showToast } from '@store/overlays';
 import { RequestCard } from './components/RequestCard';
-import { optionsOf } from './options';
 
 function AssignedRequest({ request }: { request: AssignedCareRequest }): ReactElement {
   const navigation = useNavigation();
@@ -52,20 +51,15 @@ function AssignedRequest({ request }: { request: AssignedCareRequest }): ReactEl
 }
 
 export function AssignedRequestsPanel(): ReactElement {
-  const [stage, setStage] = useState<keyof typeof text.stages>('active');
+  const [stage, setStage] = useState<keyof typeof text.segments>('active');
   return (
-    <PagedList
+    <SegmentedList
+      text={text}
+      segment={stage}
+      onSegment={setStage}
       pages={useAssignedRequests(stage)}
-      header={
-        <Segments
-          label={text.filter}
-          options={optionsOf(text.stages)}
-          value={stage}
-          onChange={setStage}
-        />
-      }
+      emptyIcon="request"
       renderItem={request => <AssignedRequest request={request} />}
-      empty={<EmptyState icon="request" {...text.empty[stage]} />}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { PagedList } from '@components/PagedList';
-import { Button, Card, EmptyState, Notice, Segments, Stack, Text } from '@components/ui';
+import { SegmentedList } from '@components/SegmentedList';
+import { Button, Card, Stack, Text } from '@components/ui';
 import { useCompleteDeletion, useDeletions } from '@hooks/queries/requests';
 import { deletions } from '@i18n/requests';
 import { dayAndTime } from '@i18n/time';
 import type { DeletionRequest } from '@marea/core';
 import { askToConfirm, showFailure, showToast } from '@store/overlays';
-import { optionsOf } from './options';
 
 function Deletion({ request }: { request: DeletionRequest }): ReactElement {
   const complete = useCompleteDeletion();
@@ -39,23 +38,15 @@ function Deletion({ request }: { request: DeletionRequest }): ReactElement {
 
 export function DeletionsPanel(): ReactElement {
   const [status, setStatus] = useState<DeletionRequest['status']>('pending');
-  const pages = useDeletions(status);
   return (
-    <PagedList
-      pages={pages}
-      header={
-        <>
-          <Segments
-            label={deletions.filter}
-            options={optionsOf(deletions.statuses)}
-            value={status}
-            onChange={setStatus}
-          />
-          {status === 'pending' && !!pages.items?.length && <Notice message={deletions.about} />}
-        </>
-      }
+    <SegmentedList
+      text={deletions}
+      segment={status}
+      onSegment={setStatus}
+      pages={useDeletions(status)}
+      note={status === 'pending' ? deletions.about : undefined}
+      emptyIcon="privacy"
       renderItem={request => <Deletion request={request} />}
-      empty={<EmptyState icon="privacy" {...deletions.empty[status]} />}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 import { Button, Notice, Screen, Section } from '@components/ui';
 import { kindNames, support } from '@i18n/requests';
 import type { CareRequestKind } from '@marea/core';
-import { CategoryArticles } from '@screens/library/CategoryArticles';
+import { ArticleShelf } from '@screens/library/components/ArticleShelf';
 import { showEmergency } from '@store/overlays';
 import { OwnRequests } from './components/OwnRequests';
 import { RequestForm } from './components/RequestForm';
@@ -20,7 +20,7 @@ function SupportScreen({ kind }: { kind: CareRequestKind }): ReactElement {
       <OwnRequests kind={kind} />
       <RequestForm kind={kind} onSent={() => scroll.current?.scrollTo({ y: 0 })} />
       <Section title={support.learn[kind]}>
-        <CategoryArticles category={kind === 'nutrition' ? 'nutrition' : 'mental'} />
+        <ArticleShelf category={kind === 'nutrition' ? 'nutrition' : 'mental'} />
       </Section>
     </Screen>
   );

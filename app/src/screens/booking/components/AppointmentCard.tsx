@@ -7,7 +7,7 @@ import {
   refuseAppointmentChange,
 } from '@marea/core';
 import { changeAppointment } from '@api/services/booking';
-import { Badge, Button, Card, Notice, Row, Text, type Tone } from '@components/ui';
+import { Badge, Button, Card, Notice, Row, Stack, Text, type Tone } from '@components/ui';
 import { useBookingChange } from '@hooks/queries/booking';
 import { appointments as text, slotTime, statusNames } from '@i18n/booking';
 import { useOnline } from '@store/connection';
@@ -45,10 +45,13 @@ export function AppointmentCard({
   }
 
   return (
-    <Card
-      title={appointment[`${other}_name`] ?? text.unnamed[other]}
-      action={<Badge label={statusNames[status]} tone={TONES[status]} />}
-    >
+    <Card>
+      <Stack gap="xs">
+        <Badge label={statusNames[status]} tone={TONES[status]} />
+        <Text role="heading" variant="heading">
+          {appointment[`${other}_name`] ?? text.unnamed[other]}
+        </Text>
+      </Stack>
       <Fact icon="time" text={slotTime(appointment)} />
       {viewer === 'member' && !!address_text && <Fact icon="place" text={address_text} />}
       <Fact icon="note" text={reason} />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { newAppointmentSchema, type Slot } from '@marea/core';
 import { codeOf } from '@api/errors';
@@ -30,11 +30,14 @@ export function BookingSheet({
   const book = useBookingChange(bookSlot);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
   const { errors, isDirty, isSubmitting } = form.formState;
-  const [booked, setBooked] = useState(false);
   useDiscardGuard(isDirty);
-  useEffect(() => {
-    if (booked) navigation.navigate('Appointments');
-  }, [booked, navigation]);
+
+  // A phone's navigator takes this screen away, so its sheet has to be gone first.
+  function leave(): void {
+    if (!book.isSuccess) return;
+    book.reset();
+    navigation.navigate('Appointments');
+  }
 
   function close(): void {
     form.clearErrors();
@@ -43,20 +46,18 @@ export function BookingSheet({
   }
 
   const submit = form.handleSubmit(({ reason }) => {
-    setBooked(false);
     return book.mutateAsync({ slot_id: slot!.id, reason }).then(
       () => {
         form.reset();
         onClose();
         showToast(text.sent);
-        setBooked(true);
       },
       error => showOnForm(form, error),
     );
   });
 
   return (
-    <Sheet visible={!!slot} title={text.title} onClose={close}>
+    <Sheet visible={!!slot} title={text.title} onClose={close} onHidden={leave}>
       {slot && <Text variant="strong">{slotTime(slot)}</Text>}
       <FormTextField
         multiline
@@ -64,6 +65,7 @@ export function BookingSheet({
         name="reason"
         label={text.reason}
         hint={text.reasonHint}
+        readOnly={book.isPending}
       />
       <Text variant="small" color="quiet">
         {text.terms}

@@ -12,7 +12,7 @@ import {
 } from '@marea/core';
 import { saveOwnProfessional } from '@api/services/booking';
 import { Select } from '@components/Select';
-import { Button, Card, Chip, ChipGroup, FormTextField } from '@components/ui';
+import { Button, Card, Chip, ChipGroup, FormTextField, Notice } from '@components/ui';
 import { Field } from '@components/ui/Field';
 import { useBookingChange } from '@hooks/queries/booking';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
@@ -44,6 +44,9 @@ export function ProfileForm({ saved }: { saved: Professional | null }): ReactEle
   const { control, formState } = form;
   const kind = useController({ control, name: 'kind' }).field;
   const specialties = useController({ control, name: 'specialties' }).field;
+  // What is typed during a save would pass for saved.
+  const input = { control, readOnly: save.isPending };
+  const invalid = Object.keys(formState.errors).some(name => name !== 'root');
   useDiscardGuard(formState.isDirty);
 
   const toggle = (name: string): void =>
@@ -66,7 +69,7 @@ export function ProfileForm({ saved }: { saved: Professional | null }): ReactEle
   return (
     <Card>
       <FormTextField
-        control={control}
+        {...input}
         name="name"
         label={text.name}
         hint={saved?.approved ? text.nameHint : undefined}
@@ -85,15 +88,11 @@ export function ProfileForm({ saved }: { saved: Professional | null }): ReactEle
           ))}
         </ChipGroup>
       </Field>
-      <FormTextField control={control} name="city" label={directory.city} autoCapitalize="words" />
-      <FormTextField control={control} name="address_text" label={text.address} />
-      <FormTextField
-        control={control}
-        name="languages"
-        label={text.languages}
-        hint={text.languagesHint}
-      />
-      <FormTextField multiline control={control} name="bio" label={text.bio} />
+      <FormTextField {...input} name="city" label={directory.city} autoCapitalize="words" />
+      <FormTextField {...input} name="address_text" label={text.address} />
+      <FormTextField {...input} name="languages" label={text.languages} hint={text.languagesHint} />
+      <FormTextField multiline {...input} name="bio" label={text.bio} />
+      {invalid && <Notice tone="danger" message={text.checkFields} />}
       <FormFailure errors={formState.errors} />
       <Button
         label={saved ? common.save : text.send}

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -51,7 +51,12 @@ export function ArticleEditor({
   const { form, save } = useArticleForm(start);
   const { errors, isSubmitting } = form.formState;
   const [view, setView] = useState('write');
-  const submit = form.handleSubmit(save, () => setView('write'));
+  const scroll = useRef<ScrollView>(null);
+  const submit = form.handleSubmit(save, faults => {
+    setView('write');
+    // The form moves to a text field that is wrong, but has no way to reach the chips.
+    if (faults.category) scroll.current?.scrollTo({ y: 0 });
+  });
   const footer = (
     <>
       <FormFailure errors={errors} />
@@ -64,7 +69,7 @@ export function ArticleEditor({
     </>
   );
   return (
-    <Screen title={title} offlineMessage={editor.offline} footer={footer}>
+    <Screen title={title} offlineMessage={editor.offline} footer={footer} scrollRef={scroll}>
       {start.draft && <Notice message={editor.restored} />}
       {!!start.article?.validated_by && <Notice icon="validated" message={editor.clearsBadge} />}
       <Card>

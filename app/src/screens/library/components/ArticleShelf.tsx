@@ -1,17 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  Notice,
-  RowGroup,
-  Section,
-  Skeleton,
-  Stack,
-} from '@components/ui';
+import { ShowMore } from '@components/ShowMore';
+import { EmptyState, ErrorState, Notice, RowGroup, Section, Skeleton, Stack } from '@components/ui';
 import { useShelf } from '@hooks/queries/content';
-import { common } from '@i18n/common';
 import { categoryNames, library } from '@i18n/content';
 import { ARTICLE_CATEGORIES, type ArticleCategory, type ArticleSummary } from '@marea/core';
 import { ArticleRow } from './ArticleRow';
@@ -45,7 +36,8 @@ function Groups({ articles }: { articles: ArticleSummary[] }): ReactElement[] {
 
 /** Published articles under the educational label: one category's, or all of them in groups. */
 export function ArticleShelf({ category }: { category?: ArticleCategory }): ReactElement {
-  const { items, error, fromDevice, ...shelf } = useShelf(category);
+  const shelf = useShelf(category);
+  const { items, error, fromDevice } = shelf;
   const List = category ? Rows : Groups;
   return (
     <Stack gap="lg">
@@ -60,14 +52,7 @@ export function ArticleShelf({ category }: { category?: ArticleCategory }): Reac
         />
       )}
       {!!items?.length && <List articles={items} />}
-      {shelf.more && (
-        <Button
-          variant="plain"
-          label={common.showMore}
-          busy={shelf.loadingMore}
-          onPress={shelf.loadMore}
-        />
-      )}
+      <ShowMore pages={shelf} />
     </Stack>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ShowMore } from '@components/ShowMore';
 import { Button, ErrorState, Row, Section, Text } from '@components/ui';
 import { useOwnRequests } from '@hooks/queries/requests';
-import { common } from '@i18n/common';
 import { ownRequests, requestCard } from '@i18n/requests';
 import type { CareRequestKind, ListedCareRequest } from '@marea/core';
 import { useOnline } from '@store/connection';
@@ -40,7 +40,8 @@ function OwnRequest({ request }: { request: ListedCareRequest }): ReactElement {
 
 /** Takes no room until she has a request, so the form below it is the empty state. */
 export function OwnRequests({ kind }: { kind: CareRequestKind }): ReactElement | null {
-  const { items = [], error, more, loadingMore, loadMore, refetch } = useOwnRequests(kind);
+  const pages = useOwnRequests(kind);
+  const { items = [], error, refetch } = pages;
   const failed = useOnline() && !!error;
   if (items.length === 0 && !failed) return null;
   return (
@@ -49,9 +50,7 @@ export function OwnRequests({ kind }: { kind: CareRequestKind }): ReactElement |
       {items.map(request => (
         <OwnRequest key={request.id} request={request} />
       ))}
-      {more && (
-        <Button variant="plain" label={common.showMore} busy={loadingMore} onPress={loadMore} />
-      )}
+      <ShowMore pages={pages} />
     </Section>
   );
 }

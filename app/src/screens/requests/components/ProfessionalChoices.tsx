@@ -1,16 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import {
-  Button,
-  ErrorState,
-  ListRow,
-  RowGroup,
-  Segments,
-  Skeleton,
-  Text,
-  TextField,
-} from '@components/ui';
+import { ShowMore } from '@components/ShowMore';
+import { ErrorState, ListRow, RowGroup, Segments, Skeleton, Text, TextField } from '@components/ui';
 import { useDirectory } from '@hooks/queries/booking';
-import { common } from '@i18n/common';
 import { assigning } from '@i18n/requests';
 import {
   type CareRequest,
@@ -72,14 +63,7 @@ export function ProfessionalChoices({ request, onChoose }: ProfessionalChoicesPr
           ))}
         </RowGroup>
       )}
-      {pages.more && (
-        <Button
-          variant="plain"
-          label={common.showMore}
-          busy={pages.loadingMore}
-          onPress={pages.loadMore}
-        />
-      )}
+      <ShowMore pages={pages} />
     </>
   );
 }

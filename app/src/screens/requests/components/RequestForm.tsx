@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { optionsOf } from '@components/options';
 import { Select } from '@components/Select';
 import { Button, Card, Checkbox, FormTextField } from '@components/ui';
 import { useDraft } from '@hooks/diary';
@@ -11,7 +12,6 @@ import { type CareRequestKind, type NewCareRequest, newCareRequestSchema } from 
 import { showOnForm } from '@screens/auth/components/fields';
 import { FormFailure } from '@screens/auth/components/FormFailure';
 import { showFailure, showToast } from '@store/overlays';
-import { optionsOf } from '../options';
 
 /** Consent is left out: she gives it at the moment of sending. */
 type Draft = Pick<NewCareRequest, 'concern' | 'contact_pref'>;

@@ -1,30 +1,34 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { Badge, Button, Card, Row, Stack, Text } from '@components/ui';
 import { publishing } from '@i18n/content';
 import { showFailure, showToast } from '@store/overlays';
+import { Badge, Button, type ButtonProps, Card, Row, Stack, Text } from './ui';
 
 interface PublishCardProps {
   item: { title: string; published: boolean };
   category: string;
   publish: UseMutationResult<unknown, Error, boolean>;
   badge?: ReactNode;
-  /** Another button, beside the one that publishes. */
-  children: ReactNode;
+  /** The button beside the one that publishes. */
+  other: ButtonProps;
 }
 
 /** An article or a reel, as an admin sees it. */
 export function PublishCard(props: PublishCardProps): ReactElement {
-  const { item, category, publish, badge, children } = props;
+  const { item, category, publish, badge, other } = props;
   const { title, published } = item;
-  const action = published ? publishing.unpublish : publishing.publish;
-  const toggle = (): Promise<void> =>
-    publish
-      .mutateAsync(!published)
-      .then(
-        () => showToast(published ? publishing.nowDraft : publishing.nowPublished),
-        showFailure,
-      );
+  const toggle: ButtonProps = {
+    variant: published ? 'secondary' : 'primary',
+    label: published ? publishing.unpublish : publishing.publish,
+    busy: publish.isPending,
+    onPress: () =>
+      publish
+        .mutateAsync(!published)
+        .then(
+          () => showToast(published ? publishing.nowDraft : publishing.nowPublished),
+          showFailure,
+        ),
+  };
   return (
     <Card>
       <Stack gap="xs">
@@ -41,15 +45,9 @@ export function PublishCard(props: PublishCardProps): ReactElement {
         </Row>
       </Stack>
       <Row wrap>
-        <Button
-          fill
-          variant={published ? 'secondary' : 'primary'}
-          label={action}
-          aria-label={publishing.actOn(action, title)}
-          busy={publish.isPending}
-          onPress={toggle}
-        />
-        {children}
+        {[toggle, other].map((button, place) => (
+          <Button key={place} fill aria-label={publishing.actOn(button.label, title)} {...button} />
+        ))}
       </Row>
     </Card>
   );
