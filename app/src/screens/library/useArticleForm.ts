@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { codeOf } from '@api/errors';
+import { showOnForm } from '@components/FormFailure';
 import { useSaveArticle } from '@hooks/queries/content';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { editor } from '@i18n/content';
 import { type ArticleText, articleTextSchema } from '@marea/core';
-import { showOnForm } from '@screens/auth/components/fields';
 import { askToConfirm, showToast } from '@store/overlays';
 import { type EditorStart, storeDraft } from './articleDraft';
 

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, Card, FormTextField, Screen } from '@components/ui';
 import { useUploadReel } from '@hooks/queries/content';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { reelUpload } from '@i18n/content';
 import { type ReelText, reelTextSchema } from '@marea/core';
-import { showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { useOnline } from '@store/connection';
 import { showToast } from '@store/overlays';
 import { type FileChoice, FileField } from './components/FileField';

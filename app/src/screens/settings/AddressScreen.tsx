@@ -1,11 +1,11 @@
 import { changeEmail } from '@api/services/account';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, Card, FormTextField, Screen } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useAccountChange } from '@hooks/queries/account';
 import { address, fields, settings } from '@i18n/account';
 import { type Account, changeEmailSchema } from '@marea/core';
-import { currentPasswordInput, emailInput, showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
+import { currentPasswordInput, emailInput } from '@screens/auth/components/fields';
 import { showToast } from '@store/overlays';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

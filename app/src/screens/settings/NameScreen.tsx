@@ -1,11 +1,10 @@
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, Card, FormTextField, Screen } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useDiary, useProfile } from '@hooks/diary';
 import { fields, onboarding, settings } from '@i18n/account';
 import { common } from '@i18n/common';
 import { useNavigation } from '@react-navigation/native';
-import { showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { showToast } from '@store/overlays';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,17 +1,13 @@
 import { changePassword } from '@api/services/account';
 import { requestLink } from '@api/services/auth';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, Card, FormTextField, Screen, Text } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useAccount, useAccountChange } from '@hooks/queries/account';
 import { fields, password, settings } from '@i18n/account';
 import { type Account, changePasswordSchema } from '@marea/core';
 import { useNavigation } from '@react-navigation/native';
-import {
-  currentPasswordInput,
-  newPasswordInput,
-  showOnForm,
-} from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
+import { currentPasswordInput, newPasswordInput } from '@screens/auth/components/fields';
 import { showFailure, showToast } from '@store/overlays';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';

@@ -1,3 +1,4 @@
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, Divider, FormTextField, Text } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { link } from '@i18n/account';
@@ -5,8 +6,7 @@ import { loginSchema } from '@marea/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { LinkFlow } from '../useLinkFlow';
-import { currentPasswordInput, showOnForm } from './fields';
-import { FormFailure } from './FormFailure';
+import { currentPasswordInput } from './fields';
 
 const proofSchema = loginSchema.pick({ password: true });
 

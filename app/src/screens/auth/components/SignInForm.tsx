@@ -1,4 +1,5 @@
 import { requestLink, signIn, signUp } from '@api/services/auth';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, FormTextField, Segments, Sheet, Stack, Text } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fields, welcome } from '@i18n/account';
@@ -8,8 +9,7 @@ import { useSession } from '@store/session';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { currentPasswordInput, emailInput, newPasswordInput, showOnForm } from './fields';
-import { FormFailure } from './FormFailure';
+import { currentPasswordInput, emailInput, newPasswordInput } from './fields';
 
 const MODES = [
   { value: 'signUp', label: welcome.signUp },

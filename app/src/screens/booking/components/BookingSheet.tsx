@@ -5,12 +5,11 @@ import { useForm } from 'react-hook-form';
 import { newAppointmentSchema, type Slot } from '@marea/core';
 import { codeOf } from '@api/errors';
 import { bookSlot } from '@api/services/booking';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, FormTextField, OfflineBanner, Sheet, Text } from '@components/ui';
 import { useBookingChange } from '@hooks/queries/booking';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { booking as text, directory, slotTime } from '@i18n/booking';
-import { showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { useOnline } from '@store/connection';
 import { showToast } from '@store/overlays';
 

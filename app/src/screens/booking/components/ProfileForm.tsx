@@ -11,6 +11,7 @@ import {
   splitLanguages,
 } from '@marea/core';
 import { saveOwnProfessional } from '@api/services/booking';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Select } from '@components/Select';
 import { Button, Card, Chip, ChipGroup, FormTextField, Notice } from '@components/ui';
 import { Field } from '@components/ui/Field';
@@ -18,8 +19,6 @@ import { useBookingChange } from '@hooks/queries/booking';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { application as text, directory, kindNames } from '@i18n/booking';
 import { common } from '@i18n/common';
-import { showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { askToConfirm, showToast } from '@store/overlays';
 
 const schema = professionalFieldsSchema.extend({

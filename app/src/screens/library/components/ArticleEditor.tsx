@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { type ScrollView, StyleSheet } from 'react-native';
+import { FormFailure } from '@components/FormFailure';
 import {
   Button,
   Card,
@@ -15,7 +16,6 @@ import { Field } from '@components/ui/Field';
 import { common } from '@i18n/common';
 import { categoryNames, editor } from '@i18n/content';
 import { ARTICLE_CATEGORIES, type ArticleText } from '@marea/core';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { useOnline } from '@store/connection';
 import type { EditorStart } from '../articleDraft';
 import { useArticleForm } from '../useArticleForm';

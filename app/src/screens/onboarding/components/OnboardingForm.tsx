@@ -1,11 +1,10 @@
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Button, DateField, Divider, FormTextField, Stepper, Text } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useDiary, useProfile } from '@hooks/diary';
 import { useToday } from '@hooks/useToday';
 import { fields, onboarding } from '@i18n/account';
 import { CYCLE_LENGTH_RANGE, PERIOD_LENGTH_RANGE, profileFieldsSchema } from '@marea/core';
-import { showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { nameSchema } from '@screens/settings/nameSchema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';

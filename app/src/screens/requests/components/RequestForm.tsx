@@ -3,14 +3,13 @@ import { type ReactElement, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { optionsOf } from '@components/options';
+import { FormFailure, showOnForm } from '@components/FormFailure';
 import { Select } from '@components/Select';
 import { Button, Card, Checkbox, FormTextField } from '@components/ui';
 import { useDraft } from '@hooks/diary';
 import { useSubmitRequest } from '@hooks/queries/requests';
 import { contactNames, requestForm } from '@i18n/requests';
 import { type CareRequestKind, type NewCareRequest, newCareRequestSchema } from '@marea/core';
-import { showOnForm } from '@screens/auth/components/fields';
-import { FormFailure } from '@screens/auth/components/FormFailure';
 import { showFailure, showToast } from '@store/overlays';
 
 /** Consent is left out: she gives it at the moment of sending. */
