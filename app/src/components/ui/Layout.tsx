@@ -9,7 +9,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', fill, style, ...rest }: StackProps): ReactElement {
-  return <View style={[{ gap: gap && space[gap] }, fill && styles.fill, style]} {...rest} />;
+  return <View style={[gap !== 0 && gaps[gap], fill && styles.fill, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -31,6 +31,11 @@ export function Row({ gap = 'sm', wrap, spread, style, ...rest }: RowProps): Rea
 export function Divider(): ReactElement {
   return <View style={[styles.divider, { backgroundColor: useColors().border }]} />;
 }
+
+// Made once: a style written in place is converted again for every view that is drawn.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
