@@ -1,4 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { useAppearance } from '@store/appearance';
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -6,10 +8,18 @@ export type { ColorName, Colors } from './colors';
 export type { IconName } from './icons';
 export * from './metrics';
 
+function isDark(): boolean {
+  const chosen = useAppearance.getState().appearance;
+  return (chosen === 'system' ? Appearance.getColorScheme() : chosen) === 'dark';
+}
+
+// Nearly every component asks, so the system is watched once for all of them.
+const dark = createStore(isDark);
+Appearance.addChangeListener(() => dark.setState(isDark()));
+useAppearance.subscribe(() => dark.setState(isDark()));
+
 export function useIsDark(): boolean {
-  const system = useColorScheme();
-  const chosen = useAppearance(state => state.appearance);
-  return (chosen === 'system' ? system : chosen) === 'dark';
+  return useSyncExternalStore(dark.subscribe, dark.getState);
 }
 
 export function useColors(): Colors {
