@@ -5,6 +5,7 @@ import { Chip, Stack, TextField } from '@components/ui';
 import { useTagCatalogue } from '@hooks/tags';
 import { moodNames } from '@i18n/common';
 import { history } from '@i18n/mood';
+import { toggled } from '@screens/log/toggled';
 import { space } from '@theme/index';
 import type { HistoryFilter } from '../search';
 
@@ -16,10 +17,6 @@ interface HistoryFiltersProps {
 
 /** The rest are found by typing their names. */
 const TAGS_OFFERED = 20;
-
-function toggled<Item>(list: readonly Item[], item: Item): Item[] {
-  return list.includes(item) ? list.filter(other => other !== item) : [...list, item];
-}
 
 export function HistoryFilters({ days, filter, onChange }: HistoryFiltersProps): ReactElement {
   const catalogue = useTagCatalogue();

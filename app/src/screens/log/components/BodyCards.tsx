@@ -4,6 +4,7 @@ import { Card, Chip, ChipGroup } from '@components/ui';
 import { flowNames } from '@i18n/common';
 import { dayLog } from '@i18n/mood';
 import { PeriodOffer } from '@screens/cycle/components/PeriodOffer';
+import { toggled } from '../toggled';
 
 interface BodyCardsProps {
   date: CalendarDate;
@@ -17,12 +18,6 @@ export function BodyCards({
   values: { flow, symptoms },
   onChange,
 }: BodyCardsProps): ReactElement {
-  const toggle = (symptom: string): void =>
-    onChange({
-      symptoms: symptoms.includes(symptom)
-        ? symptoms.filter(other => other !== symptom)
-        : [...symptoms, symptom],
-    });
   return (
     <>
       <Card title={dayLog.flow}>
@@ -46,7 +41,7 @@ export function BodyCards({
               key={symptom}
               label={symptom}
               selected={symptoms.includes(symptom)}
-              onPress={() => toggle(symptom)}
+              onPress={() => onChange({ symptoms: toggled(symptoms, symptom) })}
             />
           ))}
         </ChipGroup>
