@@ -34,8 +34,8 @@ export function newEntry(identity: WireRecord): Entry {
 
 export function fieldsOf<Fields extends object>(entry: Entry | undefined, blank: Fields): Fields {
   const fields = { ...blank } as WireRecord;
-  for (const [field, { value }] of Object.entries({ ...entry?.synced, ...entry?.pending })) {
-    fields[field] = value;
+  for (const layer of [entry?.synced, entry?.pending]) {
+    for (const field in layer) fields[field] = layer[field]!.value;
   }
   return fields as Fields;
 }

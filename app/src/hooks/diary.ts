@@ -7,14 +7,14 @@ import {
   type Refusal,
   type TagRecord,
 } from '@marea/core';
-import { useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { DiaryActions } from '@diary/actions';
 import { DiaryContext } from '@diary/context';
 import type { Diary } from '@diary/diary';
-import { documentsOf, DRAFTS, monthDocument, PREFERENCES } from '@diary/documents';
+import { DRAFTS, monthDocument, PREFERENCES } from '@diary/documents';
 import { refusalOf } from '@diary/errors';
+import type { StoreState } from '@diary/store';
 import type { SyncState } from '@diary/sync';
 import type { RejectedPeriod } from '@diary/views';
 import { useToday } from './useToday';
@@ -46,28 +46,30 @@ export interface Loading {
   retry(): void;
 }
 
-const NO_DAYS: DayLog[] = [];
+/** The same list for as long as its items are the same. `useShallow` is slow over years of days. */
+function useList<Item>(select: (state: StoreState) => Item[]): Item[] {
+  const kept = useRef<Item[]>([]);
+  return useStore(useOpenDiary().store.state, state => {
+    const [list, last] = [select(state), kept.current];
+    const same = list.length === last.length && list.every((item, i) => item === last[i]);
+    return same ? last : (kept.current = list);
+  });
+}
 
 /** The logged days from `first` to `last`, in date order. Reads only the months between them. */
 export function useDays(first: CalendarDate, last: CalendarDate): Loading & { days: DayLog[] } {
   const { store, views } = useOpenDiary();
   const [from, to] = [monthDocument(first), monthDocument(last)];
-  const months = useStore(
-    store.state,
-    useShallow(({ meta }) =>
-      documentsOf(meta, 'day-logs').filter(name => name >= from && name <= to),
-    ),
+  const months = useList(({ meta }) =>
+    Object.keys(meta.documents)
+      .filter(name => name >= from && name <= to)
+      .sort(),
   );
   const loaded = useStore(store.state, state => months.every(name => state.documents.has(name)));
-  const days = useStore(
-    store.state,
-    useShallow(state =>
-      loaded
-        ? months
-            .flatMap(name => views.month(state, name))
-            .filter(day => day.date >= first && day.date <= last)
-        : NO_DAYS,
-    ),
+  const days = useList(state =>
+    (loaded ? months : [])
+      .flatMap(name => views.month(state, name))
+      .filter(day => day.date >= first && day.date <= last),
   );
 
   const [failure, setFailure] = useState<Refusal | null>(null);
@@ -148,6 +150,11 @@ export function usePreference<Value>(
   return [stored === undefined ? fallback : stored, save];
 }
 
+/** `complete` alone, for what need not be drawn again at each step of a sync. */
+export function useIsComplete(): boolean {
+  return useStore(useOpenDiary().store.state, ({ meta }) => meta.complete);
+}
+
 export interface SyncStatus extends SyncState {
   /** Records that exist only on this device so far. */
   pending: number;
@@ -158,7 +165,7 @@ export interface SyncStatus extends SyncState {
 export function useSyncStatus(): SyncStatus {
   const { store, sync } = useOpenDiary();
   const state = useStore(sync.state);
-  const complete = useStore(store.state, ({ meta }) => meta.complete);
+  const complete = useIsComplete();
   const pending = useStore(store.state, ({ meta }) =>
     Object.values(meta.documents).reduce((sum, count) => sum + count, 0),
   );

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useMemo } from 'react';
 import { APP_NAME } from '@marea/core';
 import { DiaryProvider } from '@diary/DiaryProvider';
-import { usePreference, useProfile, useSyncStatus } from '@hooks/diary';
+import { useIsComplete, usePreference, useProfile } from '@hooks/diary';
 import { linking } from '@platform/linking';
 import { ReminderScheduler } from '@reminders/ReminderScheduler';
 import { WelcomeScreen } from '@screens/auth/WelcomeScreen';
@@ -50,7 +50,7 @@ const Navigator = memo(function Navigator(screens: Screens): ReactElement {
 
 function useSignedInScreens(): Screens {
   const onboarded = useProfile().display_name !== '';
-  const fetched = useSyncStatus().complete;
+  const fetched = useIsComplete();
   const role = useSession(session => session.account?.role ?? 'member');
   const [skipped] = usePreference(SKIPPED_FIRST_SYNC, false);
   if (!fetched && !skipped) return { FirstSync: FirstSyncScreen };

@@ -16,15 +16,19 @@ import { MissedYesterday } from './components/MissedYesterday';
 import { SyncNote } from './components/SyncNote';
 import { TodayCard } from './components/TodayCard';
 
+/** On its own, so that leaving Home does not draw all of Home again. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
+
 export function HomeScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
-  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.page}>
-      {focused && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView>
         <HomeHeader today={today} />

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+// The package's index brings its agenda and timeline, with moment and a list library.
+import Calendar from 'react-native-calendars/src/calendar';
 import { type CalendarDate, calendarMarks, type CycleOutlook, type DayLog } from '@marea/core';
 import { Row, Text } from '@components/ui';
 import { calendar } from '@i18n/calendar';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { type Cycle, formatDate, isInCountedRange } from '@marea/core';
 import { Row, Stack, Text } from '@components/ui';
 import { cycleInsights } from '@i18n/cycle';

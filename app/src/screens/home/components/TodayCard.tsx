@@ -21,6 +21,8 @@ import { useQuickMood } from '../useQuickMood';
 
 export function TodayCard({ today }: { today: CalendarDate }): ReactElement {
   const { day = BLANK_DAY, error, retry } = useDay(today);
+  // Read before she taps, so that her tags come in the frame that shows her mood.
+  const ranking = useRankingDays();
   const saveMood = useQuickMood(today, dayName(today, today));
   return (
     <Card raised title={home.question}>
@@ -30,7 +32,9 @@ export function TodayCard({ today }: { today: CalendarDate }): ReactElement {
         onChange={mood => mood !== day.mood && saveMood(mood)}
       />
       {error && <ErrorState error={error} onRetry={retry} />}
-      {day.mood !== null && <LikelyTags today={today} mood={day.mood} stored={day.mood_tags} />}
+      {day.mood !== null && (
+        <LikelyTags today={today} mood={day.mood} stored={day.mood_tags} ranking={ranking} />
+      )}
     </Card>
   );
 }
@@ -39,13 +43,14 @@ interface LikelyTagsProps {
   today: CalendarDate;
   mood: Mood;
   stored: string[];
+  ranking: ReturnType<typeof useRankingDays>;
 }
 
-function LikelyTags({ today, mood, stored }: LikelyTagsProps): ReactElement | null {
+function LikelyTags({ today, mood, stored, ranking }: LikelyTagsProps): ReactElement | null {
   const navigation = useNavigation();
   const diary = useDiary();
   const catalogue = useTagCatalogue();
-  const { days, loaded, error } = useRankingDays();
+  const { days, loaded, error } = ranking;
   const likely = useMemo(
     () => likelyTags(catalogue, days, { mood, today }),
     [catalogue, days, mood, today],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type CyclePart, MOODS, type PartMood } from '@marea/core';
 import { Button, Card, MoodFace, Row, Stack, Text } from '@components/ui';
@@ -51,7 +51,10 @@ function Part({ part, average, days }: PartMood): ReactElement {
   );
 }
 
-export function CyclePartsCard(props: { parts: PartMood[]; hasPeriod: boolean }): ReactElement {
+export const CyclePartsCard = memo(function CyclePartsCard(props: {
+  parts: PartMood[];
+  hasPeriod: boolean;
+}): ReactElement {
   const navigation = useNavigation();
   const shown = props.parts.filter(({ average }) => average !== null).length;
   if (!props.hasPeriod) {
@@ -80,7 +83,7 @@ export function CyclePartsCard(props: { parts: PartMood[]; hasPeriod: boolean })
       </Text>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   parts: { alignItems: 'flex-start' },

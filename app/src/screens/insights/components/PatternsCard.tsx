@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { memo, Fragment, type ReactElement, type ReactNode } from 'react';
 import { type MoodAnalysis, type MoodFinding, MOODS, PATTERN_NEEDS } from '@marea/core';
 import { Card, Divider, IconDisc, Row, Stack, Text } from '@components/ui';
 import { patternText, score } from '@i18n/insights';
@@ -85,7 +85,11 @@ function Results(analysis: MoodAnalysis): ReactElement {
   );
 }
 
-export function PatternsCard({ analysis }: { analysis: MoodAnalysis }): ReactElement {
+export const PatternsCard = memo(function PatternsCard({
+  analysis,
+}: {
+  analysis: MoodAnalysis;
+}): ReactElement {
   return (
     <Card title={patternText.title}>
       {analysis.moodDaysNeeded > 0 ? (
@@ -99,4 +103,4 @@ export function PatternsCard({ analysis }: { analysis: MoodAnalysis }): ReactEle
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { MOODS } from '@marea/core';
 import { Card, Divider, Icon, MoodFace, Row, Section, Stack, Text } from '@components/ui';
 import { moodNames } from '@i18n/common';
@@ -36,7 +36,13 @@ function Change({ average, before }: { average: number; before: number }): React
   );
 }
 
-export function SummaryCard({ trend, average }: { trend: Trend; average: number }): ReactElement {
+export const SummaryCard = memo(function SummaryCard({
+  trend,
+  average,
+}: {
+  trend: Trend;
+  average: number;
+}): ReactElement {
   const colors = useColors();
   const { daysLogged, previousAverage, spread, tags } = trend;
   const mostTagged = Math.max(daysLogged, tags[0]?.days ?? 0);
@@ -89,4 +95,4 @@ export function SummaryCard({ trend, average }: { trend: Trend; average: number 
       </Section>
     </Card>
   );
-}
+});

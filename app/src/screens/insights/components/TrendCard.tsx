@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type CalendarDate, formatSpan } from '@marea/core';
 import { Button, Card, IconButton, Row, Stack, Text } from '@components/ui';
@@ -37,7 +37,7 @@ function NoMoods({ latest }: { latest: boolean }): ReactElement {
   );
 }
 
-export function TrendCard(props: TrendCardProps): ReactElement {
+export const TrendCard = memo(function TrendCard(props: TrendCardProps): ReactElement {
   const { trend, loaded, today, pagesBack, onPage } = props;
   const [tapped, choose] = useState<CalendarDate>();
   const [litKey, light] = useState<string>();
@@ -101,7 +101,7 @@ export function TrendCard(props: TrendCardProps): ReactElement {
       {trend.daysLogged > 0 && listed && <DayList days={days} today={today} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { marginRight: -space.sm },

@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
+import type { lineDataItem } from 'react-native-gifted-charts';
+// The package's index brings seven other kinds of chart.
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { MOODS, type Tag } from '@marea/core';
 import { useColors } from '@theme/index';
 import type { ChartDay } from '../useMoodInsights';
@@ -14,6 +16,8 @@ export const PLOT_LIFT = 1;
 /** Hexadecimal opacity. */
 const FAINT = '40';
 const SOFT = '80';
+
+const NO_POINTS: lineDataItem[] = [];
 
 interface TrendLinesProps {
   days: readonly ChartDay[];
@@ -46,8 +50,10 @@ export const TrendLines = memo(function TrendLines(props: TrendLinesProps): Reac
 
   return (
     <LineChart
-      data={moods}
-      data2={hasAverage ? days.map(({ average }) => point(average)) : undefined}
+      // Each point of the first series gets three views for a label, wanted or not.
+      data={NO_POINTS}
+      data2={moods}
+      data3={hasAverage ? days.map(({ average }) => point(average)) : undefined}
       interpolateMissingValues={false}
       width={width}
       height={PLOT_HEIGHT}
@@ -56,14 +62,14 @@ export const TrendLines = memo(function TrendLines(props: TrendLinesProps): Reac
       spacing={column}
       initialSpacing={column / 2}
       endSpacing={column}
-      color1={colors.outline + (lit ? FAINT : SOFT)}
-      thickness1={1.25}
-      color2={colors.brand + (lit ? FAINT : '')}
-      thickness2={2.5}
-      strokeLinecap2="round"
-      hideDataPoints2
-      zIndex1={1}
-      zIndex2={0}
+      color2={colors.outline + (lit ? FAINT : SOFT)}
+      thickness2={1.25}
+      color3={colors.brand + (lit ? FAINT : '')}
+      thickness3={2.5}
+      strokeLinecap3="round"
+      hideDataPoints3
+      zIndex2={1}
+      zIndex3={0}
       hideAxesAndRules
       hideYAxisText
       yAxisLabelWidth={0}
