@@ -5,6 +5,7 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { APP_NAME } from '../core/src/common/limits.ts';
 import tsconfig from './tsconfig.json' with { type: 'json' };
+import { iconSubset } from './vite/iconSubset.mts';
 import { precompress } from './vite/precompress.mts';
 
 const require = createRequire(import.meta.url);
@@ -18,6 +19,7 @@ export default defineConfig({
   logLevel: 'warn',
   plugins: [
     react(),
+    iconSubset(here('src/theme/icons.ts')),
     {
       name: 'app-name',
       transformIndexHtml: { order: 'pre', handler: html => html.replace('%APP_NAME%', APP_NAME) },
@@ -61,7 +63,7 @@ export default defineConfig({
   build: {
     // The content policy allows no data: addresses.
     assetsInlineLimit: 0,
-    chunkSizeWarningLimit: 2_000,
+    chunkSizeWarningLimit: 1_500,
     reportCompressedSize: false,
     rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
   },

@@ -1,19 +1,29 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { CalendarScreen } from '@screens/calendar/CalendarScreen';
 import { CareScreen } from '@screens/care/CareScreen';
 import { HomeScreen } from '@screens/home/HomeScreen';
-import { InsightsScreen } from '@screens/insights/InsightsScreen';
 import { LogTabScreen } from '@screens/log/LogTabScreen';
+import { onDemand } from './onDemand';
 import { screenLayout } from './screenLayout';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** Its charts and statistics are a fifth of the code, and Home needs none of it. */
+const InsightsScreen = onDemand(() => import('@screens/insights/InsightsScreen'), 'InsightsScreen');
+
+/** After Home is drawn, and before a thumb can reach a tab. */
+const WARM_AFTER_MS = 150;
+
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function MainTabs(): ReactElement {
+  useEffect(() => {
+    const timer = setTimeout(InsightsScreen.warm, WARM_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Tabs.Navigator
       tabBar={tabBar}

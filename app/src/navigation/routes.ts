@@ -36,7 +36,7 @@ export interface Routes {
 
 export type RouteList = { [Name in keyof Routes]: Routes[Name] };
 
-/** Screens that open above the tabs, by route. A `lazy()` component loads on demand. */
+/** Screens that open above the tabs, by route. An `onDemand` one loads when it is opened. */
 export type Screens = Partial<Record<keyof Routes, ComponentType>>;
 
 declare global {

@@ -10,10 +10,6 @@
   font-family: Figtree-Bold;
   src: url('@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf');
 }
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
 
 html,
 body,

@@ -1,10 +1,10 @@
 import { AddressScreen } from '@screens/settings/AddressScreen';
 import { DeleteAccountScreen } from '@screens/settings/DeleteAccountScreen';
-import { ExportScreen } from '@screens/settings/ExportScreen';
 import { NameScreen } from '@screens/settings/NameScreen';
 import { PasswordScreen } from '@screens/settings/PasswordScreen';
 import { PrivacyScreen } from '@screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@screens/settings/SettingsScreen';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
 declare module '../routes' {
@@ -23,7 +23,7 @@ export const accountScreens: Screens = {
   Name: NameScreen,
   Address: AddressScreen,
   Password: PasswordScreen,
-  Export: ExportScreen,
+  Export: onDemand(() => import('@screens/settings/ExportScreen'), 'ExportScreen'),
   Privacy: PrivacyScreen,
   DeleteAccount: DeleteAccountScreen,
 };

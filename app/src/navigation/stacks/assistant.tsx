@@ -1,8 +1,6 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
 export const assistantScreens: Screens = {
-  Assistant: lazy(async () => ({
-    default: (await import('@screens/assistant/AssistantScreen')).AssistantScreen,
-  })),
+  Assistant: onDemand(() => import('@screens/assistant/AssistantScreen'), 'AssistantScreen'),
 };

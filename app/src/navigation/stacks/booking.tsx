@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
 declare module '../routes' {
@@ -8,16 +8,11 @@ declare module '../routes' {
 }
 
 export const bookingScreens: Screens = {
-  Directory: lazy(async () => ({
-    default: (await import('@screens/booking/DirectoryScreen')).DirectoryScreen,
-  })),
-  Professional: lazy(async () => ({
-    default: (await import('@screens/booking/ProfessionalScreen')).ProfessionalScreen,
-  })),
-  Appointments: lazy(async () => ({
-    default: (await import('@screens/booking/AppointmentsScreen')).AppointmentsScreen,
-  })),
-  ProfessionalForm: lazy(async () => ({
-    default: (await import('@screens/booking/ProfessionalFormScreen')).ProfessionalFormScreen,
-  })),
+  Directory: onDemand(() => import('@screens/booking/DirectoryScreen'), 'DirectoryScreen'),
+  Professional: onDemand(() => import('@screens/booking/ProfessionalScreen'), 'ProfessionalScreen'),
+  Appointments: onDemand(() => import('@screens/booking/AppointmentsScreen'), 'AppointmentsScreen'),
+  ProfessionalForm: onDemand(
+    () => import('@screens/booking/ProfessionalFormScreen'),
+    'ProfessionalFormScreen',
+  ),
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
 declare module '../routes' {
@@ -8,14 +8,13 @@ declare module '../routes' {
   }
 }
 
-const Conversation = lazy(async () => ({
-  default: (await import('@screens/messages/ConversationScreen')).ConversationScreen,
-}));
+const Conversation = onDemand(
+  () => import('@screens/messages/ConversationScreen'),
+  'ConversationScreen',
+);
 
 export const chatScreens: Screens = {
-  Messages: lazy(async () => ({
-    default: (await import('@screens/messages/MessagesScreen')).MessagesScreen,
-  })),
+  Messages: onDemand(() => import('@screens/messages/MessagesScreen'), 'MessagesScreen'),
   Conversation,
   MemberConversation: Conversation,
 };

@@ -1,15 +1,15 @@
-import { lazy } from 'react';
 import type { Role } from '@marea/core';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
-const ProfessionalConsole = lazy(() => import('@screens/console/ProfessionalConsoleScreen'));
-
-/** A console's route exists only for its role. An admin may be a professional as well. */
+/** A console's route exists only for its role. */
 export const consoleScreens: Record<Role, Screens> = {
   member: {},
-  professional: { ProfessionalConsole },
-  admin: {
-    AdminConsole: lazy(() => import('@screens/console/AdminConsoleScreen')),
-    ProfessionalConsole,
+  professional: {
+    ProfessionalConsole: onDemand(
+      () => import('@screens/console/ProfessionalConsoleScreen'),
+      'default',
+    ),
   },
+  admin: { AdminConsole: onDemand(() => import('@screens/console/AdminConsoleScreen'), 'default') },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
 declare module '../routes' {
@@ -12,20 +12,16 @@ declare module '../routes' {
 }
 
 export const contentScreens: Screens = {
-  Library: lazy(async () => ({
-    default: (await import('@screens/library/LibraryScreen')).LibraryScreen,
-  })),
-  Article: lazy(async () => ({
-    default: (await import('@screens/library/ArticleScreen')).ArticleScreen,
-  })),
-  ArticleReview: lazy(async () => ({
-    default: (await import('@screens/library/ArticleReviewScreen')).ArticleReviewScreen,
-  })),
-  ArticleEditor: lazy(async () => ({
-    default: (await import('@screens/library/ArticleEditorScreen')).ArticleEditorScreen,
-  })),
-  Reels: lazy(async () => ({ default: (await import('@screens/reels/ReelsScreen')).ReelsScreen })),
-  ReelUpload: lazy(async () => ({
-    default: (await import('@screens/reels/ReelUploadScreen')).ReelUploadScreen,
-  })),
+  Library: onDemand(() => import('@screens/library/LibraryScreen'), 'LibraryScreen'),
+  Article: onDemand(() => import('@screens/library/ArticleScreen'), 'ArticleScreen'),
+  ArticleReview: onDemand(
+    () => import('@screens/library/ArticleReviewScreen'),
+    'ArticleReviewScreen',
+  ),
+  ArticleEditor: onDemand(
+    () => import('@screens/library/ArticleEditorScreen'),
+    'ArticleEditorScreen',
+  ),
+  Reels: onDemand(() => import('@screens/reels/ReelsScreen'), 'ReelsScreen'),
+  ReelUpload: onDemand(() => import('@screens/reels/ReelUploadScreen'), 'ReelUploadScreen'),
 };

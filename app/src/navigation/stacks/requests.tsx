@@ -1,11 +1,10 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
 export const requestsScreens: Screens = {
-  Nutrition: lazy(async () => ({
-    default: (await import('@screens/requests/SupportScreen')).NutritionScreen,
-  })),
-  PsychologicalSupport: lazy(async () => ({
-    default: (await import('@screens/requests/SupportScreen')).PsychologicalSupportScreen,
-  })),
+  Nutrition: onDemand(() => import('@screens/requests/SupportScreen'), 'NutritionScreen'),
+  PsychologicalSupport: onDemand(
+    () => import('@screens/requests/SupportScreen'),
+    'PsychologicalSupportScreen',
+  ),
 };
