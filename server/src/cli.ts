@@ -2,7 +2,9 @@ import { APP_NAME } from '@marea/core';
 import { Command } from 'commander';
 import manifest from '../package.json';
 import { admin } from './commands/admin';
+import { backup } from './commands/backup';
 import { demo } from './commands/demo';
+import { restore } from './commands/restore';
 import { serve } from './commands/serve';
 import { SetupError } from './errors';
 import { describeError } from './http/logging';
@@ -15,7 +17,8 @@ const program = new Command('marea')
   .description(
     `The ${APP_NAME} server. Its settings are environment variables, such as PORT and DATA_DIR.`,
   )
-  .version(manifest.version);
+  .version(manifest.version)
+  .showHelpAfterError();
 
 program
   .command('serve', { isDefault: true })
@@ -32,6 +35,18 @@ program
   .command('demo')
   .description('serve sample data from DATA_DIR/demo; the password is DEMO_PASSWORD, or random')
   .action(() => demo(process.env));
+
+program
+  .command('backup')
+  .description('write the whole database to a new file; the server may keep running')
+  .argument('<file>')
+  .action((file: string) => backup(file, readSettings(process.env)));
+
+program
+  .command('restore')
+  .description('fill an empty database, embedded or PostgreSQL, from a backup of either')
+  .argument('<file>')
+  .action((file: string) => restore(file, readSettings(process.env)));
 
 try {
   await program.parseAsync();

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { chmod, mkdir } from 'node:fs/promises';
 import { SetupError } from './errors';
 
@@ -11,5 +12,17 @@ export async function makePrivateFolder(path: string): Promise<void> {
       `Cannot use ${path} as a private data folder (${(error as NodeJS.ErrnoException).code}). ` +
         'Set DATA_DIR to a folder that you own.',
     );
+  }
+}
+
+/** Flushes a file, or a folder's list of names, to disk. */
+export function syncPath(path: string): void {
+  // Windows cannot open a folder, nor flush a file that is open only for reading.
+  if (process.platform === 'win32') return;
+  const descriptor = fs.openSync(path, 'r');
+  try {
+    fs.fsyncSync(descriptor);
+  } finally {
+    fs.closeSync(descriptor);
   }
 }

@@ -4,10 +4,16 @@ import { fileURLToPath } from 'node:url';
 
 const CLI = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
 
-/** Runs the command line in a process of its own, with no settings but these. */
+/** Runs the command line from source. */
 export function runCli(env: Record<string, string>, ...args: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
-    cwd: fileURLToPath(new URL('..', import.meta.url)),
+  const cwd = fileURLToPath(new URL('..', import.meta.url));
+  return runCommand([process.execPath, '--import', 'tsx', CLI, ...args], env, cwd);
+}
+
+/** Runs a `marea` command in a process of its own, with no settings but these. */
+export function runCommand([program, ...args]: string[], env: Record<string, string>, cwd: string) {
+  const child = spawn(program!, args, {
+    cwd,
     env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR, PORT: '0', ...env },
   });
   let output = '';

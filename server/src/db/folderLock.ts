@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { realpath, rm } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
+import { chmod, realpath, rm } from 'node:fs/promises';
+import { connect, createServer, type Socket } from 'node:net';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
 import { SetupError } from '../errors';
@@ -27,12 +27,22 @@ async function isHeld(path: string): Promise<boolean> {
   }
 }
 
+export class FolderLockedError extends SetupError {}
+
+/** Connects to the process that holds the folder. Only the user who runs that process may. */
+export async function callHolder(folder: string): Promise<Socket> {
+  return connect(socketPath(await realpath(folder)));
+}
+
 /**
  * Two processes on one embedded database lose data silently. The holder listens on a socket,
  * which the system keeps for as long as it lives, even suspended, and not a moment longer.
  * A lock that goes stale with time could promise neither, so one only guards the takeover.
  */
-export async function lockFolder(folder: string): Promise<() => Promise<void>> {
+export async function lockFolder(
+  folder: string,
+  onCall: (socket: Socket) => void = socket => socket.destroy(),
+): Promise<() => Promise<void>> {
   const path = socketPath(await realpath(folder));
   const endTakeover = await lockfile.lock(folder, {
     lockfilePath: join(folder, 'takeover.lock'),
@@ -41,15 +51,14 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   });
   try {
     if (await isHeld(path))
-      throw new SetupError(
+      throw new FolderLockedError(
         `The data folder ${folder} is locked: another Marea process is using it. ` +
           'Stop that one first, or set DATA_DIR to another folder.',
       );
     if (process.platform !== 'win32') await rm(path, { force: true });
-    const holder = createServer(socket => socket.destroy())
-      .listen(path)
-      .unref();
+    const holder = createServer(onCall).listen(path).unref();
     await once(holder, 'listening');
+    if (process.platform !== 'win32') await chmod(path, 0o600);
     return async () => void (await once(holder.close(), 'close'));
   } finally {
     await endTakeover();

@@ -1,18 +1,22 @@
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SetupError } from '../errors';
-import { MIGRATIONS_DIR } from '../paths';
-import type { Database } from './database';
+import type { Database, Db } from './database';
+import { migrate } from './migrations';
 import { postgresHandle } from './postgresHandle';
 import { PostgresListener } from './postgresListener';
 
-/** Instances that start together take turns. Closing the connection releases the lock. */
-async function alone(
-  config: pg.ClientConfig,
-  work: (client: pg.Client) => Promise<void>,
-): Promise<void> {
-  const client = new pg.Client(config);
+const configOf = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  options: '-c timezone=UTC -c datestyle=ISO',
+});
+
+/** One connection as the database's owner, to the database as it is. */
+export async function withPostgres<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
+  const client = new pg.Client(configOf(url));
   client.on('error', () => {});
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
@@ -20,27 +24,27 @@ async function alone(
     );
   });
   try {
-    await client.query(`select pg_advisory_lock(hashtext('marea set-up'))`);
-    await work(client);
+    const { rows } = await client.query(
+      `select pg_has_role('pg_database_owner', 'member') as owns`,
+    );
+    if (!rows[0].owns) throw new SetupError('The user in DATABASE_URL must own its database.');
+    return await work(drizzle({ client }) as unknown as Db);
   } finally {
     await client.end();
   }
 }
 
-async function migrateAsOwner(client: pg.Client): Promise<void> {
-  const { rows } = await client.query(`select pg_has_role('pg_database_owner', 'member') as owns`);
-  if (!rows[0].owns) throw new SetupError('The user in DATABASE_URL must own its database.');
-  await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+/** Instances that start together take turns. Closing the connection releases the lock. */
+export function alone<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
+  return withPostgres(url, async db => {
+    await db.execute(sql`select pg_advisory_lock(hashtext('marea set-up'))`);
+    return work(db);
+  });
 }
 
 export async function openPostgres(url: string, poolSize: number): Promise<Database> {
-  const config: pg.ClientConfig = {
-    connectionString: url,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    options: '-c timezone=UTC -c datestyle=ISO',
-  };
-  await alone(config, migrateAsOwner);
+  const config = configOf(url);
+  await alone(url, migrate);
 
   const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 300_000 });
   // A lost connection fails its own queries and leaves the pool; unheard, it would end the process.
@@ -53,7 +57,7 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
     asCaller: (identity, onCheck) => postgresHandle(pool, identity, onCheck),
     listen: (channel, heard) => listener.listen(channel, heard),
     executeSql: (text, values) => pool.query(text, values),
-    alone: work => alone(config, work),
+    alone: work => alone(url, work),
     vacuum: async () => {},
     async close() {
       await listener.close();
