@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { startTestServer, type TestServer } from '../testing';
+import { startTestServer, TEST_DATABASE_URL, type TestServer } from '../testing';
 import { startJobs } from './jobs';
 import type { Job } from './subject';
 
@@ -48,4 +48,32 @@ test("a job's end is recorded once the database is back", async () => {
     expect(rows).toEqual([{ state: 'completed' }]);
   }, 60_000);
   await stop();
+});
+
+test.runIf(TEST_DATABASE_URL)('of three instances, one runs each turn', async () => {
+  const { DATABASE_URL } = server.services.settings;
+  const instances = await Promise.all(
+    [1, 2, 3].map(() => startTestServer({ env: { DATABASE_URL } })),
+  );
+  const run = vi.fn(async () => {});
+  const jobs = [{ name: 'shared', cron: '* * * * *', run }];
+  const minute = () => Math.floor(Date.now() / 60_000);
+  const firstMinute = minute();
+  const stops = await Promise.all(
+    instances.map(({ services }) =>
+      startJobs({ ...services, subjects: [{ name: 'sample', routes: [], tables: [], jobs }] }),
+    ),
+  );
+  const turns = async () =>
+    (await server.db.execute(sql`select state from pgboss.job where name = 'shared'`)).rows;
+  await vi.waitFor(async () => expect(await turns()).toContainEqual({ state: 'completed' }), {
+    timeout: 110_000,
+    interval: 500,
+  });
+  await Promise.all(stops.map(stop => stop()));
+  await Promise.all(instances.map(instance => instance.close()));
+
+  const all = await turns();
+  expect(run).toHaveBeenCalledTimes(all.filter(({ state }) => state === 'completed').length);
+  expect(all.length).toBeLessThanOrEqual(minute() - firstMinute + 1);
 });
