@@ -50,11 +50,14 @@ export function digestOfSources(folder) {
   return hash.digest('hex');
 }
 
+/** npm hands its options down to scripts, such as those of `install -g` and `pack --dry-run`. */
+const HERE = ['--no-global', '--location=project', '--no-dry-run'];
+
 export async function install() {
   if (isInstalled(root)) return;
   console.log('Installing packages…');
   // The build tools are needed even where NODE_ENV is "production"; no install script is.
-  await npm(['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund']);
+  await npm(['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund', ...HERE]);
 }
 
 export async function buildBrowserApp() {
@@ -62,7 +65,7 @@ export async function buildBrowserApp() {
   const digest = digestOfSources(root);
   if (readIfThere(stamp) === digest) return;
   console.log('Building the browser app…');
-  await npm(['run', '--silent', 'build:web', '-w', 'app', '--', '--logLevel', 'warn'], {
+  await npm(['run', '--silent', 'build:web', '-w', 'app', ...HERE], {
     env: { ...process.env, NODE_ENV: 'production' },
   });
   writeFileSync(stamp, digest);
