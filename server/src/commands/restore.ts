@@ -8,5 +8,5 @@ export async function restore(name: string, settings: Settings): Promise<void> {
   console.log(`Restored ${rows.toLocaleString('en')} rows, as of ${made_at}, to ${target}`);
   if (skipped.length > 0)
     console.log(`These tables are not Marea's, and were left out: ${skipped.join(', ')}`);
-  console.log('An account that was deleted after that time is back, and must be deleted again.');
+  console.log('Deletions and password changes since then are undone. Tell your members.');
 }
