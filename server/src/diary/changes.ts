@@ -1,7 +1,9 @@
 import { UNKNOWN_CURSOR, type ChangesPage } from '@marea/core';
 import { sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../errors';
-import type { DiaryTable, Owner, Row } from './revisions';
+import { ownerId, type DiaryTable, type Owner, type Row } from './revisions';
+import { Statement } from './statement';
+import { dayLogs, periods, profiles, tags } from './tables';
 
 const PAGE_ROWS = 2_000;
 /** Of her own text. A page ends with the record that reaches it. */
@@ -13,31 +15,50 @@ type Found<Table extends DiaryTable> = [
   rows: Row<Table>[] | null,
 ];
 
+interface Feed<Table extends DiaryTable> {
+  page: Statement<{ found: Found<Table> }>;
+  count: Statement<{ total: number }>;
+}
+
+function feedOf<Table extends DiaryTable>(table: Table, textBytes: SQL = sql`0`): Feed<Table> {
+  const cursor = sql.placeholder('cursor');
+  const later = sql`${table} t where user_id = ${ownerId} and revision > ${cursor}`;
+  return {
+    page: new Statement(sql`
+      select json_build_array(
+        (select ${cursor}::bigint between first and last from diary_writes
+          where user_id = ${ownerId} and follows < ${cursor} order by follows desc limit 1),
+        count(*),
+        json_agg(t order by revision)
+          filter (where place <= ${sql.raw(`${PAGE_ROWS} and bytes_before < ${PAGE_BYTES}`)})
+      ) as found
+      from (
+        select t, revision, row_number() over w as place, sum(bytes) over w - bytes as bytes_before
+        from (
+          select t, revision, ${textBytes} as bytes from ${later}
+          order by revision limit ${sql.raw(`${PAGE_ROWS + 1}`)}
+        ) candidates
+        window w as (order by revision)
+      ) measured`),
+    count: new Statement(sql`select count(*)::int as total from ${later}`),
+  };
+}
+
+export const feeds = {
+  days: feedOf(dayLogs, sql`octet_length(note) + octet_length((mood_tags || symptoms)::text)`),
+  periods: feedOf(periods),
+  tags: feedOf(tags),
+  profile: feedOf(profiles),
+};
+
 /** Her records whose revision is after the cursor, oldest change first. */
 export async function changesSince<Table extends DiaryTable>(
   { id, db }: Owner,
-  table: Table,
+  feed: Feed<Table>,
   cursor: number,
-  textBytes: SQL = sql`0`,
 ): Promise<ChangesPage<Row<Table>>> {
-  const later = sql`${table} t where user_id = ${id} and revision > ${cursor}`;
-  const read = await db.execute<{ found: Found<Table> }>(sql`
-    select json_build_array(
-      (select ${cursor}::bigint between first and last from diary_writes
-        where user_id = ${id} and follows < ${cursor} order by follows desc limit 1),
-      count(*),
-      json_agg(t order by revision)
-        filter (where place <= ${sql.raw(`${PAGE_ROWS} and bytes_before < ${PAGE_BYTES}`)})
-    ) as found
-    from (
-      select t, revision, row_number() over w as place, sum(bytes) over w - bytes as bytes_before
-      from (
-        select t, revision, ${textBytes} as bytes from ${later}
-        order by revision limit ${sql.raw(`${PAGE_ROWS + 1}`)}
-      ) candidates
-      window w as (order by revision)
-    ) measured`);
-  const [known, candidates, rows] = read.rows[0]!.found;
+  const [read] = await feed.page.rows(db, { id, cursor });
+  const [known, candidates, rows] = read!.found;
   if (cursor > 0 && !known) {
     throw new ApiError(
       410,
@@ -49,8 +70,6 @@ export async function changesSince<Table extends DiaryTable>(
   const items = rows ?? [];
   const page = { items, cursor: String(items.at(-1)?.revision ?? cursor) };
   if (candidates === items.length) return { ...page, more: false };
-  const counted = await db.execute<{ total: number }>(
-    sql`select count(*)::int as total from ${later}`,
-  );
-  return { ...page, more: true, remaining: counted.rows[0]!.total - items.length };
+  const [counted] = await feed.count.rows(db, { id, cursor });
+  return { ...page, more: true, remaining: counted!.total - items.length };
 }

@@ -14,10 +14,19 @@ import {
   type FieldRecord,
   type WriteReply,
 } from '@marea/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import * as z from 'zod';
 import { sortOut } from './items';
 import { closeDuePeriods } from './periods';
-import { json, revise, type Owner, type Row, type Unsaved } from './revisions';
+import {
+  recordsIn,
+  revise,
+  wantedKeys,
+  type Owner,
+  type Records,
+  type Row,
+  type Unsaved,
+} from './revisions';
 import { dayLogs, profiles, tags } from './tables';
 
 type FieldTable = typeof dayLogs | typeof profiles | typeof tags;
@@ -29,25 +38,24 @@ interface FieldWrite<Table extends FieldTable> extends Claim {
   blank: Omit<Unsaved<Table>, 'user_id' | 'times' | 'receipts'>;
 }
 
-interface Lookup<Table extends FieldTable> {
-  table: Table;
-  key: string;
-  keyOf(row: Row<Table>): string;
-  where(keys: SQL): SQL;
-}
+export const dayRecords = recordsIn(dayLogs, {
+  key: 'user_id, date',
+  where: sql`date = any(${wantedKeys}::date[])`,
+});
+const tagRecords = recordsIn(tags, { key: 'user_id, key', where: sql`key = any(${wantedKeys})` });
+const profileRecords = recordsIn(profiles, { key: 'user_id' });
 
 function saveFields<Table extends FieldTable>(
   owner: Owner,
-  { table, key, keyOf, where }: Lookup<Table>,
+  records: Records<Table>,
+  keyOf: (row: Row<Table>) => string,
   writes: FieldWrite<Table>[],
 ): Promise<void> {
   // Times from the future all count as now, so their order has to come from here.
   const inEditOrder = [...writes].sort((a, b) => a.at - b.at);
-  const keys = sql`array(select jsonb_array_elements_text(${json(writes.map(w => w.key))}))`;
   return revise(owner, {
-    table,
-    key,
-    where: where(keys),
+    records,
+    keys: writes.map(write => write.key),
     decide(rows) {
       const now = Date.now();
       const stored = new Map(rows.map(row => [keyOf(row), row]));
@@ -70,19 +78,15 @@ function saveFields<Table extends FieldTable>(
   });
 }
 
+const dayWrite = z.compile(dayWriteSchema);
+
 export async function saveDays(owner: Owner, items: unknown[]): Promise<WriteReply> {
   const today = latestToday(Date.now());
-  const { accepted, rejected } = sortOut(items, dayWriteSchema, day =>
-    checkDayDate(day.date, today),
-  );
+  const { accepted, rejected } = sortOut(items, dayWrite, day => checkDayDate(day.date, today));
   await saveFields(
     owner,
-    {
-      table: dayLogs,
-      key: 'user_id, date',
-      keyOf: row => row.date,
-      where: keys => sql`date = any(${keys}::date[])`,
-    },
+    dayRecords,
+    row => row.date,
     accepted.map(({ item: { date, deleted, edited_at, series, ...fields }, ...claim }) => ({
       ...claim,
       key: date,
@@ -97,12 +101,8 @@ export async function saveTags(owner: Owner, items: unknown[]): Promise<WriteRep
   const { accepted, rejected } = sortOut(items, tagWriteSchema);
   await saveFields(
     owner,
-    {
-      table: tags,
-      key: 'user_id, key',
-      keyOf: row => row.key,
-      where: keys => sql`key = any(${keys})`,
-    },
+    tagRecords,
+    row => row.key,
     accepted.map(({ item: { tag, edited_at, series, ...changes }, ...claim }) => ({
       ...claim,
       key: tagKey(tag),
@@ -122,7 +122,8 @@ export async function saveProfile(owner: Owner, items: unknown[]): Promise<Write
   }
   await saveFields(
     owner,
-    { table: profiles, key: 'user_id', keyOf: row => row.user_id, where: () => sql`true` },
+    profileRecords,
+    row => row.user_id,
     accepted.map(({ item: { edited_at, series, ...changes }, ...claim }) => ({
       ...claim,
       key: owner.id,
@@ -138,13 +139,16 @@ interface EditTimes {
   field_edited_at: Record<string, string>;
 }
 
+/** Adds to the row itself. Fields saved together share a time, and spelling one is slow. */
 export function withEditTimes<Stored extends Row<FieldTable>>(row: Stored): Stored & EditTimes {
-  const inOrder = Object.entries(row.times)
-    .sort(([, a], [, b]) => a - b)
-    .map(([field, at]) => [field, new Date(at).toISOString()] as const);
-  return {
-    ...row,
-    edited_at: inOrder.at(-1)?.[1] ?? null,
-    field_edited_at: Object.fromEntries(inOrder),
-  };
+  const spelt = new Map<number, string>();
+  const field_edited_at: Record<string, string> = {};
+  let latest = -Infinity;
+  for (const field in row.times) {
+    const at = row.times[field]!;
+    if (!spelt.has(at)) spelt.set(at, new Date(at).toISOString());
+    field_edited_at[field] = spelt.get(at)!;
+    latest = Math.max(latest, at);
+  }
+  return Object.assign(row, { edited_at: spelt.get(latest) ?? null, field_edited_at });
 }

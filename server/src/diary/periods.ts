@@ -11,18 +11,25 @@ import {
   type RejectedItem,
   type WriteReply,
 } from '@marea/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { sortOut } from './items';
-import { revise, type Owner, type Row } from './revisions';
+import { ownerId, recordsIn, revise, type Owner, type Row } from './revisions';
+import { Statement } from './statement';
 import { periods } from './tables';
 
 type PeriodRow = Row<typeof periods>;
 
-function usualLength({ id }: Owner): SQL {
-  return sql`coalesce(
-    (select period_length from profiles where user_id = ${id}),
-    ${DEFAULT_PROFILE.period_length}::int)`;
-}
+const usualLength = sql`coalesce(
+  (select period_length from profiles where user_id = ${ownerId}),
+  ${DEFAULT_PROFILE.period_length}::int)`;
+
+const periodRecords = recordsIn(periods, { key: 'user_id, id', context: usualLength });
+
+const findDue = new Statement(sql`
+  select 1 as due from periods
+  where user_id = ${ownerId} and end_date is null and not deleted
+    and start_date + ${usualLength} <= ${sql.placeholder('today')}::date
+  limit 1`);
 
 function asRecord(row: PeriodRow): PeriodRecord {
   const { id, aliases, receipts } = row;
@@ -32,10 +39,7 @@ function asRecord(row: PeriodRow): PeriodRecord {
 /** Applies the writes, then closes what had run its usual length everywhere on Earth at `asOf`. */
 function revisePeriods(owner: Owner, writes: PeriodWrite[], asOf: number): Promise<RejectedItem[]> {
   return revise(owner, {
-    table: periods,
-    key: 'user_id, id',
-    where: sql`true`,
-    context: usualLength(owner),
+    records: periodRecords,
     decide(rows, periodLength: number) {
       const now = Date.now();
       const created = new Map(rows.map(row => [row.id, Date.parse(row.created_at)]));
@@ -69,12 +73,8 @@ export async function savePeriods(owner: Owner, items: unknown[]): Promise<Write
 
 /** Open periods close when they are next looked at, so no job has to visit every account. */
 export async function closeDuePeriods(owner: Owner, asOf: number): Promise<void> {
-  const due = await owner.db.execute(sql`
-    select 1 as due from periods
-    where user_id = ${owner.id} and end_date is null and not deleted
-      and start_date + ${usualLength(owner)} <= ${earliestToday(asOf)}::date
-    limit 1`);
-  if (due.rows.length > 0) await revisePeriods(owner, [], asOf);
+  const due = await findDue.rows(owner.db, { id: owner.id, today: earliestToday(asOf) });
+  if (due.length > 0) await revisePeriods(owner, [], asOf);
 }
 
 export function periodReply(row: PeriodRow): PeriodReply {

@@ -1,5 +1,6 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { Statement } from './statement';
 import type { dayLogs, periods, profiles, tags } from './tables';
 
 export type DiaryTable = typeof dayLogs | typeof periods | typeof profiles | typeof tags;
@@ -12,66 +13,85 @@ export interface Owner {
   db: Db;
 }
 
+/** The statements that read and write one kind of record. */
+export interface Records<Table extends DiaryTable> {
+  read: Statement<{ seen: [head: number | null, rows: Row<Table>[] | null, context: unknown] }>;
+  write: Statement<{ taken: 1 }>;
+}
+
 export interface Revise<Table extends DiaryTable, Context, Result> {
-  table: Table;
-  /** The columns of its primary key. */
-  key: string;
-  /** Which of her rows to read. */
-  where: SQL;
-  /** One more value, read in the same snapshot. */
-  context?: SQL;
+  records: Records<Table>;
+  /** For `wantedKeys`. */
+  keys?: string[];
   /** May run twice, so it must do nothing else. */
   decide(rows: Row<Table>[], context: Context): { changed: Unsaved<Table>[]; result: Result };
 }
 
-const diaryLock = (id: string): SQL => sql`pg_advisory_xact_lock(hashtextextended(${id}::text, 0))`;
+export const ownerId = sql.placeholder('id');
 
 /** As text, since the two drivers encode objects and arrays differently. */
-export const json = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::jsonb`;
+const json = (name: string): SQL => sql`${sql.placeholder(name)}::text::jsonb`;
+const revision = (name: string): SQL => sql`${sql.placeholder(name)}::bigint`;
 
-const assignments = new Map<DiaryTable, SQL>();
+export const wantedKeys = sql`array(select jsonb_array_elements_text(${json('keys')}))`;
 
-function everyColumn(table: DiaryTable): SQL {
-  if (!assignments.has(table)) {
-    const columns = Object.keys(getTableColumns(table));
-    assignments.set(table, sql.raw(columns.map(c => `"${c}" = excluded."${c}"`).join(', ')));
-  }
-  return assignments.get(table)!;
+const diaryLock = sql`pg_advisory_xact_lock(hashtextextended(${ownerId}::text, 0))`;
+const takeLock = new Statement(sql`select ${diaryLock}`);
+
+interface Source {
+  /** The columns of the table's primary key. */
+  key: string;
+  /** Which of her rows to read. */
+  where?: SQL;
+  /** One more value, read in the same snapshot. */
+  context?: SQL;
+}
+
+export function recordsIn<Table extends DiaryTable>(
+  table: Table,
+  { key, where = sql`true`, context = sql`null` }: Source,
+): Records<Table> {
+  const assignments = Object.keys(getTableColumns(table)).map(c => `"${c}" = excluded."${c}"`);
+  return {
+    read: new Statement(sql`
+      select json_build_array(
+        (select last from diary_writes where user_id = ${ownerId} order by follows desc limit 1),
+        (select json_agg(t) from ${table} t where user_id = ${ownerId} and ${where}),
+        ${context}
+      ) as seen`),
+    write: new Statement(sql`
+      with turn as (
+        insert into diary_writes (user_id, follows, first, last)
+        select ${ownerId}::uuid, ${revision('follows')}, ${revision('first')}, ${revision('last')}
+        from ${diaryLock}
+        on conflict do nothing
+        returning 1
+      ), saved as (
+        insert into ${table}
+        select r.* from turn, jsonb_populate_recordset(null::${table}, ${json('rows')}) r
+        on conflict (${sql.raw(key)}) do update set ${sql.raw(assignments.join(', '))}
+      )
+      select 1 as taken from turn`),
+  };
 }
 
 /** Reads, decides and writes. Gives undefined, and writes nothing, if another write came between. */
 async function attempt<Table extends DiaryTable, Context, Result>(
   { id, db }: Owner,
-  { table, key, where, context, decide }: Revise<Table, Context, Result>,
+  { records, keys = [], decide }: Revise<Table, Context, Result>,
 ): Promise<{ result: Result } | undefined> {
-  const read = await db.execute<{ seen: [number | null, Row<Table>[] | null, Context] }>(sql`
-    select json_build_array(
-      (select last from diary_writes where user_id = ${id} order by follows desc limit 1),
-      (select json_agg(t) from ${table} t where user_id = ${id} and ${where}),
-      ${context ?? sql`null`}
-    ) as seen`);
-  const [head, rows, seenContext] = read.rows[0]!.seen;
-  const { changed, result } = decide(rows ?? [], seenContext);
+  const [read] = await records.read.rows(db, { id, keys: JSON.stringify(keys) });
+  const [head, stored, context] = read!.seen;
+  const { changed, result } = decide(stored ?? [], context as Context);
   if (changed.length === 0) return { result };
 
   // Revisions follow the clock, so a database restored from a backup never issues one again.
   const follows = head ?? 0;
   const first = Math.max(follows + 1, Date.now() * 1000);
-  const revised = changed.map((row, index) => ({ ...row, revision: first + index }));
-  const written = await db.execute(sql`
-    with turn as (
-      insert into diary_writes (user_id, follows, first, last)
-      select ${id}::uuid, ${follows}::bigint, ${first}::bigint, ${first + changed.length - 1}::bigint
-      from ${diaryLock(id)}
-      on conflict do nothing
-      returning 1
-    ), saved as (
-      insert into ${table}
-      select r.* from turn, jsonb_populate_recordset(null::${table}, ${json(revised)}) r
-      on conflict (${sql.raw(key)}) do update set ${everyColumn(table)}
-    )
-    select 1 as taken from turn`);
-  return written.rows.length > 0 ? { result } : undefined;
+  const last = first + changed.length - 1;
+  const rows = JSON.stringify(changed.map((row, index) => ({ ...row, revision: first + index })));
+  const taken = await records.write.rows(db, { id, follows, first, last, rows });
+  return taken.length > 0 ? { result } : undefined;
 }
 
 /**
@@ -85,7 +105,7 @@ export async function revise<Table extends DiaryTable, Context, Result>(
   const outcome =
     (await attempt(owner, change)) ??
     (await owner.db.transaction(async tx => {
-      await tx.execute(sql`select ${diaryLock(owner.id)}`);
+      await takeLock.rows(tx, { id: owner.id });
       return attempt({ id: owner.id, db: tx }, change);
     }));
   if (!outcome) throw new Error('A diary was written without its lock.');

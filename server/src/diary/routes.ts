@@ -15,14 +15,12 @@ import {
   type DiaryStream,
   type WriteReply,
 } from '@marea/core';
-import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Routes } from '../subject';
-import { changesSince } from './changes';
+import { changesSince, feeds } from './changes';
 import { saveDays, saveProfile, saveTags, withEditTimes } from './fieldRecords';
 import { closeDuePeriods, periodReply, savePeriods } from './periods';
 import type { Owner } from './revisions';
-import { dayLogs, periods, profiles, tags } from './tables';
 
 interface Stream {
   what: string;
@@ -31,8 +29,6 @@ interface Stream {
   save(owner: Owner, items: unknown[]): Promise<WriteReply>;
   list(owner: Owner, cursor: number): Promise<ChangesPage<unknown>>;
 }
-
-const DAY_TEXT_BYTES = sql`octet_length(note) + octet_length((mood_tags || symptoms)::text)`;
 
 function shaped<Stored>(
   page: ChangesPage<Stored>,
@@ -48,7 +44,7 @@ const streams: Record<DiaryStream, Stream> = {
     replySchema: dayReplySchema,
     save: saveDays,
     list: async (owner, cursor) =>
-      shaped(await changesSince(owner, dayLogs, cursor, DAY_TEXT_BYTES), withEditTimes),
+      shaped(await changesSince(owner, feeds.days, cursor), withEditTimes),
   },
   periods: {
     what: 'periods',
@@ -57,7 +53,7 @@ const streams: Record<DiaryStream, Stream> = {
     save: savePeriods,
     async list(owner, cursor) {
       await closeDuePeriods(owner, Date.now());
-      return shaped(await changesSince(owner, periods, cursor), periodReply);
+      return shaped(await changesSince(owner, feeds.periods, cursor), periodReply);
     },
   },
   tags: {
@@ -65,7 +61,8 @@ const streams: Record<DiaryStream, Stream> = {
     writeSchema: tagWriteSchema,
     replySchema: tagReplySchema,
     save: saveTags,
-    list: async (owner, cursor) => shaped(await changesSince(owner, tags, cursor), withEditTimes),
+    list: async (owner, cursor) =>
+      shaped(await changesSince(owner, feeds.tags, cursor), withEditTimes),
   },
   profile: {
     what: 'profile',
@@ -73,7 +70,7 @@ const streams: Record<DiaryStream, Stream> = {
     replySchema: profileReplySchema,
     save: saveProfile,
     list: async (owner, cursor) =>
-      shaped(await changesSince(owner, profiles, cursor), withEditTimes),
+      shaped(await changesSince(owner, feeds.profile, cursor), withEditTimes),
   },
 };
 
@@ -86,6 +83,12 @@ function batchOf(item: z.ZodType): typeof writeBatchSchema {
 }
 
 export const routes: Routes = async app => {
+  // These are the busiest routes and the longest replies. Zod can compile a parser, but no encoder.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const reply = z.compile(schema, { strict: true });
+    return data => JSON.stringify(reply.parse(data));
+  });
+
   for (const [name, { what, writeSchema, replySchema, save, list }] of Object.entries(streams)) {
     app.get(
       `/${name}`,
