@@ -1,5 +1,5 @@
 import { searchWords, type DirectoryFilter, type Page, type Professional } from '@marea/core';
-import { and, arrayContains, sql } from 'drizzle-orm';
+import { and, arrayContains, sql, type SQL, type Subquery } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { pagingBy } from '../http/paging';
 import { professionalColumns } from './profiles';
@@ -8,6 +8,9 @@ import { professionals } from './tables';
 
 export const byName = pagingBy(professionals.name_key, professionals.id, 'asc');
 
+/** Enough to fill a page for a search that one profile in ten matches. */
+const NEARBY_PROFILES = 10 * byName.limit;
+
 /** `db` is the server's handle: under a policy PostgreSQL will not use the index of terms. */
 export async function searchDirectory(
   db: Db,
@@ -15,22 +18,35 @@ export async function searchDirectory(
   cursor?: string,
 ): Promise<Page<Professional>> {
   const terms = termsFor(filter);
-  const rows = await db
-    .select({ ...professionalColumns, position: byName.position })
+  const listed = and(sql`${professionals.approved}`, byName.after(cursor));
+  const matches = and(
+    terms.length > 0 ? arrayContains(professionals.search_terms, terms) : undefined,
+    ...searchWords(filter.q ?? '').map(
+      word => sql`strpos(${professionals.search_text}, ${word}) > 0`,
+    ),
+  );
+  const find = (
+    source: typeof professionals | Subquery,
+    where: SQL | undefined,
+  ): Promise<(Professional & { position: string })[]> =>
+    db
+      .select({ ...professionalColumns, position: byName.position })
+      .from(source)
+      .where(where)
+      .orderBy(...byName.orderBy)
+      .limit(byName.limit);
+
+  // The index of terms must fetch and sort every match, so a broad search reads on by name instead.
+  const nearby = db
+    .select()
     .from(professionals)
-    .where(
-      and(
-        sql`${professionals.approved}`,
-        terms.length > 0 ? arrayContains(professionals.search_terms, terms) : undefined,
-        ...searchWords(filter.q ?? '').map(
-          word => sql`strpos(${professionals.search_text}, ${word}) > 0`,
-        ),
-        byName.after(cursor),
-      ),
-    )
+    .where(listed)
     .orderBy(...byName.orderBy)
-    .limit(byName.limit);
-  return byName.page(rows, cursor);
+    .limit(NEARBY_PROFILES)
+    .as('professionals');
+  const rows = await find(nearby, matches);
+  const isWhole = !matches || rows.length === byName.limit;
+  return byName.page(isWhole ? rows : await find(professionals, and(listed, matches)), cursor);
 }
 
 /** One spelling of each city. It steps through the index, one row a city. */

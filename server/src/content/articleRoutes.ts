@@ -11,7 +11,7 @@ import {
   type ArticleSummary,
   type Page,
 } from '@marea/core';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { professionals } from '../booking/tables';
 import type { Db } from '../db/database';
@@ -23,11 +23,10 @@ import {
   articleColumns,
   editArticle,
   foundArticle,
-  isValidated,
   summaryColumns,
   validateArticle,
 } from './articles';
-import { articles } from './tables';
+import { articles, inCategory } from './tables';
 
 const params = z.object({ id: idSchema });
 const one = { 200: articleSchema };
@@ -51,6 +50,20 @@ async function list(
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   return paging.page(rows, cursor);
+}
+
+/**
+ * Published, and either never validated or validated by someone who has since been withdrawn. Each
+ * half has an index, so no validated article is read. Only the server sees who is withdrawn.
+ */
+function awaitsValidation(cursor: string | undefined): SQL {
+  const { after, orderBy, limit } = latestPublished;
+  return sql`${articles.id} = any(array(
+    (select id from articles where ${and(sql`published and validated_by is null`, after(cursor))}
+      order by ${sql.join(orderBy, sql`, `)} limit ${limit})
+    union all
+    select id from articles where published and validated_by = any(array(
+      select id from professionals where not approved and approved_name is not null))))`;
 }
 
 async function approvedProfessionalId(caller: Caller): Promise<string> {
@@ -78,12 +91,7 @@ export const articleRoutes: Routes = async app => {
       },
     },
     ({ caller, query: { category, cursor } }) =>
-      list(
-        caller.db,
-        latestPublished,
-        cursor,
-        and(isPublished, category && eq(articles.category, category)),
-      ),
+      list(caller.db, latestPublished, cursor, and(isPublished, category && inCategory(category))),
   );
 
   app.get(
@@ -168,7 +176,8 @@ export const articleRoutes: Routes = async app => {
     },
     async ({ caller, query }) => {
       await approvedProfessionalId(caller);
-      return list(caller.db, latestPublished, query.cursor, and(isPublished, not(isValidated)));
+      const db = await caller.asServer();
+      return list(db, latestPublished, query.cursor, awaitsValidation(query.cursor));
     },
   );
 

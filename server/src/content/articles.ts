@@ -8,7 +8,7 @@ import { articles } from './tables';
 const { id, title, category, body_markdown, version, published, published_at } = articles;
 
 /** A badge counts only while its validator is approved, which ends when she asks for deletion. */
-export const isValidated = isApproved(articles.validated_by);
+const isValidated = isApproved(articles.validated_by);
 const validated_by = sql<string | null>`case when ${isValidated} then ${articles.validated_by} end`;
 
 export const summaryColumns = {

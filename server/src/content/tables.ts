@@ -1,5 +1,5 @@
-import { ARTICLE_CATEGORIES, REEL_FILE_KINDS } from '@marea/core';
-import { sql } from 'drizzle-orm';
+import { ARTICLE_CATEGORIES, REEL_FILE_KINDS, type ArticleCategory } from '@marea/core';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   customType,
@@ -26,6 +26,10 @@ const publishedForAll = (): PgPolicy[] => [
 
 export const articleCategories = pgEnum('article_category', ARTICLE_CATEGORIES);
 
+/** Spelt out, since a prepared statement cannot match a parameter to a partial index. */
+export const inCategory = (category: ArticleCategory): SQL =>
+  sql`category = ${category}`.inlineParams();
+
 export const articles = pgTable(
   'articles',
   {
@@ -50,6 +54,12 @@ export const articles = pgTable(
     index('articles_unvalidated_index')
       .on(table.published_at, table.id)
       .where(sql`published and validated_by is null`),
+    // Under a policy PostgreSQL will not search an index by an enum, but it will pick a partial one.
+    ...ARTICLE_CATEGORIES.map(category =>
+      index(`articles_${category}_index`)
+        .on(table.published_at, table.id)
+        .where(inCategory(category)),
+    ),
     ...publishedForAll(),
   ],
 );

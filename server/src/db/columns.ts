@@ -11,8 +11,11 @@ export const now = sql`now()`;
 
 /** For policies and for queries on a caller's handle. */
 export const callerId = sql`caller_id()`;
-/** As a subquery it is looked up once a statement, not once a row. */
-export const callerIsAdmin = sql`(select caller_role()) = 'admin'`;
+/**
+ * As a subquery it is looked up once a statement, not once a row. With the comparison outside it,
+ * the planner would expect almost no row to pass, and sort a whole table for one page.
+ */
+export const callerIsAdmin = sql`(select caller_role() = 'admin')`;
 
 export const isCaller = (column: AnyPgColumn): SQL => sql`${column} = ${callerId}`;
 
