@@ -8,13 +8,14 @@ import { onDemand } from './onDemand';
 import { screenLayout } from './screenLayout';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { warmCare } from './warmCare';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 /** Its charts and statistics are a fifth of the code, and Home needs none of it. */
 const InsightsScreen = onDemand(() => import('@screens/insights/InsightsScreen'), 'InsightsScreen');
 
-/** After Home is drawn, and before a thumb can reach a tab. */
+/** After a tab is drawn, and before a thumb can reach its next target. */
 const WARM_AFTER_MS = 150;
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
@@ -34,7 +35,11 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen name="Log" component={LogTabScreen} />
       <Tabs.Screen name="Insights" component={InsightsScreen} />
-      <Tabs.Screen name="Care" component={CareScreen} />
+      <Tabs.Screen
+        name="Care"
+        component={CareScreen}
+        listeners={{ focus: () => setTimeout(warmCare, WARM_AFTER_MS) }}
+      />
     </Tabs.Navigator>
   );
 }

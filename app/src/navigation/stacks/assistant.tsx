@@ -1,6 +1,6 @@
 import { onDemand } from '../onDemand';
 import type { Screens } from '../routes';
 
-export const assistantScreens: Screens = {
+export const assistantScreens = {
   Assistant: onDemand(() => import('@screens/assistant/AssistantScreen'), 'AssistantScreen'),
-};
+} satisfies Screens;

@@ -7,7 +7,7 @@ declare module '../routes' {
   }
 }
 
-export const bookingScreens: Screens = {
+export const bookingScreens = {
   Directory: onDemand(() => import('@screens/booking/DirectoryScreen'), 'DirectoryScreen'),
   Professional: onDemand(() => import('@screens/booking/ProfessionalScreen'), 'ProfessionalScreen'),
   Appointments: onDemand(() => import('@screens/booking/AppointmentsScreen'), 'AppointmentsScreen'),
@@ -15,4 +15,4 @@ export const bookingScreens: Screens = {
     () => import('@screens/booking/ProfessionalFormScreen'),
     'ProfessionalFormScreen',
   ),
-};
+} satisfies Screens;

@@ -13,8 +13,8 @@ const Conversation = onDemand(
   'ConversationScreen',
 );
 
-export const chatScreens: Screens = {
+export const chatScreens = {
   Messages: onDemand(() => import('@screens/messages/MessagesScreen'), 'MessagesScreen'),
   Conversation,
   MemberConversation: Conversation,
-};
+} satisfies Screens;

@@ -11,7 +11,7 @@ declare module '../routes' {
   }
 }
 
-export const contentScreens: Screens = {
+export const contentScreens = {
   Library: onDemand(() => import('@screens/library/LibraryScreen'), 'LibraryScreen'),
   Article: onDemand(() => import('@screens/library/ArticleScreen'), 'ArticleScreen'),
   ArticleReview: onDemand(
@@ -24,4 +24,4 @@ export const contentScreens: Screens = {
   ),
   Reels: onDemand(() => import('@screens/reels/ReelsScreen'), 'ReelsScreen'),
   ReelUpload: onDemand(() => import('@screens/reels/ReelUploadScreen'), 'ReelUploadScreen'),
-};
+} satisfies Screens;
