@@ -10,15 +10,17 @@ import { PatternsCard } from './PatternsCard';
 import { SummaryCard } from './SummaryCard';
 import { TrendCard } from './TrendCard';
 
-/** Turns true, for good, once a frame has been drawn with `ready`. */
+/** Turns true, for good, once the chart has been drawn with `ready`. */
 function useAfterFrame(ready: boolean): boolean {
   const [drawn, setDrawn] = useState(false);
   useEffect(() => {
     if (!ready) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      // The chart draws its lines in a second render, which a transition lets go first.
-      timer = setTimeout(() => startTransition(() => setDrawn(true)));
+    // The chart draws its lines in a second render, which may miss the first frame.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => {
+        timer = setTimeout(() => startTransition(() => setDrawn(true)));
+      });
     });
     return () => {
       cancelAnimationFrame(frame);
