@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { APP_NAME } from '@marea/core';
 import { createTransport } from 'nodemailer';
@@ -54,13 +54,30 @@ export function createMailer(settings: Settings): Mailer {
   return { send: () => Promise.reject(Object.assign(new Error(), { code: 'SMTP_URL_NOT_SET' })) };
 }
 
-/** A mail in the folder holds her address, and its link is dead after a day. */
-export async function dropOldMail(settings: Settings): Promise<void> {
+async function dropMail(
+  settings: Settings,
+  isUnwanted: (path: string) => Promise<boolean>,
+): Promise<void> {
   const folder = mailFolder(settings);
   if (!existsSync(folder)) return;
   for (const name of await readdir(folder)) {
+    if (!name.endsWith('.eml')) continue;
     const path = join(folder, name);
-    const isOld = Date.now() - (await stat(path)).mtimeMs > 24 * 60 * 60_000;
-    if (isOld && name.endsWith('.eml')) await rm(path);
+    try {
+      if (await isUnwanted(path)) await rm(path);
+    } catch (error) {
+      // The hourly job and an erasure can reach for the same mail.
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    }
   }
 }
+
+/** A mail in the folder holds her address, and its link is dead after a day. */
+export const dropOldMail = (settings: Settings): Promise<void> =>
+  dropMail(settings, async path => Date.now() - (await stat(path)).mtimeMs > 24 * 60 * 60_000);
+
+export const dropMailTo = (settings: Settings, addresses: string[]): Promise<void> =>
+  dropMail(settings, async path => {
+    const mail = await readFile(path, 'utf8');
+    return addresses.some(address => mail.startsWith(`To: ${address}\n`));
+  });

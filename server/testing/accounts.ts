@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import type { TestServer } from './server';
+import type { Client, TestServer } from './server';
 
 export const PASSWORD = 'a sample password';
 
@@ -42,4 +42,13 @@ export async function askForLink(server: TestServer, email: string) {
 export const refusal = (status: number, code: string) => ({
   status,
   body: { code, message: expect.any(String) },
+});
+
+/** The sign-in calls, for a server that `beforeAll` has yet to start. */
+export const authCalls = (server: () => TestServer) => ({
+  login: (email: string, password = PASSWORD) =>
+    server().stranger.post('/auth/login', { email, password }),
+  refresh: (refresh_token: string) => server().stranger.post('/auth/refresh', { refresh_token }),
+  verify: (body: object, device: Client = server().stranger) =>
+    device.post('/auth/magic-link/verify', body),
 });

@@ -152,6 +152,14 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
+/**
+ * POST /auth/deletion-check → whether that account's owner has deleted it. A device asks about each
+ * account whose diary it holds without a sign-in, and removes the diary on a yes.
+ */
+export const deletionCheckSchema = z.object({ account_id: idSchema });
+export const deletionCheckReplySchema = z.object({ deleted: z.boolean() });
+export type DeletionCheckReply = z.infer<typeof deletionCheckReplySchema>;
+
 /** GET /admin/deletion-requests → a list of DeletionRequest, which names nobody. */
 export const deletionFilterSchema = z.object({
   status: z.enum(['pending', 'done'], 'The status must be pending or done.').default('pending'),

@@ -53,6 +53,10 @@ testAccess('account', {
       intact: async () => expect((await owner.get('/account')).status).toBe(200),
     }),
   },
+  'POST /auth/deletion-check': {
+    expect: anyone(200),
+    arrange: owner => ({ body: { account_id: owner.id }, secret: owner.email }),
+  },
   'GET /account': { expect: signedIn(), arrange: hers() },
   'PUT /account/email': { expect: signedIn(), arrange: hers({ email: newAddress() }) },
   'POST /account/confirmation': { expect: signedIn(409), arrange: hers() },

@@ -1,3 +1,4 @@
+import { ERASE_AFTER_DAYS } from '@marea/core';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { ApiError } from '../errors';
@@ -16,7 +17,8 @@ export const deletionPending = (): ApiError =>
   new ApiError(
     403,
     'deletion_pending',
-    'This account is being deleted and can no longer be opened.',
+    'This account is being deleted and can no longer be opened. Its address can start a new ' +
+      `account ${ERASE_AFTER_DAYS} days after the deletion was asked for.`,
   );
 
 export async function findAccountByEmail(db: Db, email: string): Promise<AccountRow | undefined> {

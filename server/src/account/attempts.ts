@@ -1,4 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
 import { tooManyRequests } from '../errors';
 import type { Services } from '../subject';
 import { keyedHash } from './secrets';
@@ -14,6 +15,8 @@ export const PASSWORD_TRIES: Limit = { name: 'password', max: 10, minutes: 15 };
 export const LINKS_TO_ADDRESS: Limit = { name: 'link', max: 5, minutes: 15 };
 export const CONFIRMATIONS_TO_ADDRESS: Limit = { name: 'confirmation', max: 5, minutes: 15 };
 export const ADDRESS_CHANGES: Limit = { name: 'address change', max: 10, minutes: 60 };
+
+const PER_PERSON = [PASSWORD_TRIES, LINKS_TO_ADDRESS, CONFIRMATIONS_TO_ADDRESS, ADDRESS_CHANGES];
 
 /**
  * Counts an attempt, in the database so that all instances agree, and refuses one too many.
@@ -48,4 +51,10 @@ export async function forgetAttempts(
   await database.asServer
     .delete(attemptCounts)
     .where(eq(attemptCounts.key, keyedHash(secret, limit.name, who)));
+}
+
+/** Whoever has the secret could test an address against the keys, so erasure takes them too. */
+export async function forgetAllAttempts(tx: Db, secret: string, names: string[]): Promise<void> {
+  const keys = PER_PERSON.flatMap(limit => names.map(who => keyedHash(secret, limit.name, who)));
+  await tx.delete(attemptCounts).where(inArray(attemptCounts.key, keys));
 }

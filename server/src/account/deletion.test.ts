@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
   askForLink,
+  authCalls,
   claimsOf,
+  newAddress,
   PASSWORD,
   refusal,
   signUp,
@@ -10,13 +13,14 @@ import {
   tablesHolding,
   type TestServer,
 } from '../../testing';
-import { deletionRequests, emailLinks } from './tables';
+import { completeDeletion } from './deletion';
+import { attemptCounts, deletionRequests, emailLinks } from './tables';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const verify = (body: object) => server.stranger.post('/auth/magic-link/verify', body);
+const { login, refresh, verify } = authCalls(() => server);
 
 test('the export holds her account and no hash', async () => {
   const her = await signUp(server);
@@ -43,20 +47,18 @@ test('while a deletion is pending, no password, link or token opens the account'
 
   for (const { access_token, refresh_token } of [her, elsewhere]) {
     expect((await server.withToken(access_token).get('/account/export')).status).toBe(401);
-    expect((await server.stranger.post('/auth/refresh', { refresh_token })).status).toBe(401);
+    expect((await refresh(refresh_token)).status).toBe(401);
   }
   const pending = refusal(403, 'deletion_pending');
-  expect(
-    await server.stranger.post('/auth/login', { email: her.email, password: PASSWORD }),
-  ).toMatchObject(pending);
+  expect(await login(her.email)).toMatchObject(pending);
   expect(await verify({ token: earlierLink })).toMatchObject(pending);
   expect(await verify({ token: await askForLink(server, her.email) })).toMatchObject(pending);
 });
 
 test('a login that races the deletion leaves no sign-in behind', async () => {
   const her = await signUp(server);
-  const login = () => server.stranger.post('/auth/login', { email: her.email, password: PASSWORD });
-  await Promise.all([login(), login(), her.post('/account/deletion'), login()]);
+  const again = () => login(her.email);
+  await Promise.all([again(), again(), her.post('/account/deletion'), again()]);
   expect(await tablesHolding(server, her.id)).not.toContain('sign_ins');
 });
 
@@ -93,6 +95,42 @@ test('the timed job erases her with no admin, frees the address, and touches nob
   expect(await tablesHolding(server, recent.email)).toEqual(['accounts']);
   expect((await staying.get('/account')).status).toBe(200);
   expect((await signUp(server, overdue.email)).id).not.toBe(overdue.id);
+});
+
+test('erasure leaves no mail, counter or log line about her, and keeps those of others', async () => {
+  await server.db.delete(attemptCounts);
+  const [her, other, pending] = [await server.member(), await server.member(), newAddress()];
+  await askForLink(server, other.email);
+  const counters = () => server.db.select({ key: attemptCounts.key }).from(attemptCounts);
+  const othersCounters = await counters();
+  await her.put('/account/email', { email: pending });
+  for (const email of [her.email, pending]) await askForLink(server, email);
+  await login(her.email, 'a wrong password');
+  await completeDeletion(server.services, (await her.post('/account/deletion')).body.id);
+
+  for (const email of [her.email, pending]) {
+    expect(server.mailTo(email)).toEqual([]);
+    expect(await tablesHolding(server, email)).toEqual([]);
+  }
+  expect(server.logs.join()).not.toMatch(new RegExp(`${her.id}|${her.email}|${pending}`));
+  expect(await counters()).toHaveLength(othersCounters.length);
+  expect(await counters()).toEqual(expect.arrayContaining(othersCounters));
+  expect(server.mailTo(other.email)).toHaveLength(1);
+});
+
+test('a device learns of a deletion, before and after the erasure, and of nothing else', async () => {
+  const check = async (account_id: string) =>
+    (await server.stranger.post('/auth/deletion-check', { account_id })).body;
+  const [her, signedOut] = [await signUp(server), await signUp(server)];
+  await signedOut.post('/auth/logout');
+  for (const id of [her.id, signedOut.id, randomUUID()])
+    expect(await check(id)).toEqual({ deleted: false });
+
+  const request = (await her.post('/account/deletion')).body;
+  expect(await check(her.id)).toEqual({ deleted: true });
+  await completeDeletion(server.services, request.id);
+  expect(await check(her.id)).toEqual({ deleted: true });
+  expect(await check((await signUp(server, her.email)).id)).toEqual({ deleted: false });
 });
 
 test('only an admin can read deletion requests', async () => {

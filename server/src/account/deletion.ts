@@ -1,8 +1,10 @@
 import { ERASE_AFTER_DAYS, type DeletionRequest } from '@marea/core';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { now } from '../db/columns';
+import { dropMailTo } from '../mailer';
 import type { Services } from '../subject';
 import { lockOpenAccount } from './accounts';
+import { forgetAllAttempts } from './attempts';
 import { accounts, deletionRequests, emailLinks, signIns } from './tables';
 
 /** Closes the account to every password, link and token, and queues it to be erased. */
@@ -23,7 +25,7 @@ export function requestDeletion(
 
 /** Erases the account and all that cascades from it. Safe to repeat; null for an unknown request. */
 export function completeDeletion(
-  { database, subjects }: Services,
+  { database, secret, settings, subjects }: Services,
   requestId: string,
 ): Promise<DeletionRequest | null> {
   return database.asServer.transaction(async tx => {
@@ -41,7 +43,12 @@ export function completeDeletion(
     if (!account) return request;
 
     for (const subject of subjects) await subject.onAccountErased?.(tx, account.id);
-    if (account.email) await tx.delete(emailLinks).where(eq(emailLinks.email, account.email));
+    const addresses = [account.email, account.pending_email].filter(email => email !== null);
+    await tx
+      .delete(emailLinks)
+      .where(and(inArray(emailLinks.email, addresses), isNull(emailLinks.account_id)));
+    await forgetAllAttempts(tx, secret, [account.id, ...addresses]);
+    await dropMailTo(settings, addresses);
     await tx.delete(accounts).where(eq(accounts.id, account.id));
     return request;
   });

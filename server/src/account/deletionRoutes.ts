@@ -1,5 +1,7 @@
 import {
   completeDeletionSchema,
+  deletionCheckReplySchema,
+  deletionCheckSchema,
   deletionFilterSchema,
   deletionRequestSchema,
   idSchema,
@@ -20,6 +22,24 @@ const PAGING = {
 };
 
 export const deletionRoutes: Routes = async app => {
+  // It takes no token, since a device's sign-in may have ended long before the deletion. The id is
+  // random, and a live account gets the same answer as one that never was.
+  app.post(
+    '/auth/deletion-check',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Ask whether an account was deleted',
+        body: deletionCheckSchema,
+        response: { 200: deletionCheckReplySchema },
+      },
+    },
+    async ({ body }) => {
+      const hers = eq(deletionRequests.user_id, body.account_id);
+      return { deleted: (await app.services.database.asServer.$count(deletionRequests, hers)) > 0 };
+    },
+  );
+
   app.get(
     '/admin/deletion-requests',
     {

@@ -31,7 +31,7 @@ export const account: Subject = {
     {
       table: deletionRequests,
       hers: id => eq(deletionRequests.user_id, id),
-      outlastsAccount: 'It is the record that the deletion was done, and holds only a random id.',
+      outlastsAccount: 'It tells her devices to remove their copies, and holds only a random id.',
     },
   ],
 };

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import {
   askForLink,
+  authCalls,
   claimsOf,
   lastMailedToken,
   newAddress,
@@ -10,7 +11,6 @@ import {
   signUp,
   startTestServer,
   tablesHolding,
-  type Client,
   type TestServer,
 } from '../../testing';
 import { emailLinks, signIns } from './tables';
@@ -19,10 +19,7 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const verify = (body: object, device: Client = server.stranger) =>
-  device.post('/auth/magic-link/verify', body);
-const login = (email: string, password = PASSWORD) =>
-  server.stranger.post('/auth/login', { email, password });
+const { login, verify } = authCalls(() => server);
 const accountOf = async (tokens: { access_token: string }) =>
   (await server.withToken(tokens.access_token).get('/account')).body;
 

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { createSigner } from 'fast-jwt';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import {
+  authCalls,
   claimsOf,
   newAddress,
   PASSWORD,
@@ -19,9 +20,7 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const login = (email: string, password = PASSWORD) =>
-  server.stranger.post('/auth/login', { email, password });
-const refresh = (refresh_token: string) => server.stranger.post('/auth/refresh', { refresh_token });
+const { login, refresh } = authCalls(() => server);
 const lastRefreshed = (id: string, ago: string) =>
   server.db
     .update(signIns)
