@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@api/queryClient';
+import { watchKeptAccounts } from '@api/services/keptAccounts';
 import { ConfirmSheet } from '@components/ConfirmSheet';
 import { EmergencySheet } from '@components/EmergencySheet';
 import { ToastHost } from '@components/ToastHost';
@@ -15,6 +16,7 @@ import { themedStyles, useIsDark } from '@theme/index';
 
 export default function App(): ReactElement {
   const styles = useStyles();
+  useEffect(watchKeptAccounts, []);
   useEffect(() => {
     void restoreSession();
     return watchConnection();

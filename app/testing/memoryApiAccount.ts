@@ -32,6 +32,9 @@ export function accountRoutes(api, refuse) {
       if (token === body.refresh_token || sid === signInId) auth.signIns.delete(token);
     }
   });
+  open('POST /auth/deletion-check', ({ body }) => ({
+    deleted: api.deletionRequests.some(request => request.user_id === body.account_id),
+  }));
   open('POST /auth/magic-link', () => {});
   open('POST /auth/magic-link/verify', () =>
     refuse(400, 'link_invalid', 'This link has been used or has expired.'),

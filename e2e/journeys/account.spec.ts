@@ -94,6 +94,11 @@ test('Welcome names each mistake and keeps what she typed', async ({ page, serve
   await expect(page.getByLabel('Password', { exact: true })).toHaveValue('a wrong password');
   await checkScreen(page, 'welcome-refused');
 
+  await button(page, 'Privacy').click();
+  await checkScreen(page, 'welcome-privacy');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
   await button(page, 'Emergency').click();
   await expect(page.getByText('Call your local emergency services')).toBeVisible();
   await button(page, 'Close').click();
@@ -146,12 +151,37 @@ test('she changes her name, and the look outlasts a reload', async ({ page, serv
   await page.getByRole('textbox', { name: 'Your name' }).fill('Sample Two');
   await button(page, 'Save').click();
   await expect(page.getByText('Name saved')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
   await page.reload();
   await expect(page.getByText('Hello, Sample Two')).toBeVisible();
   await openSettings(page);
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
+
+for (const [row, field, typed] of [
+  ['Name', 'Your name', 'Sample Two'],
+  ['Email address', 'New email', 'typed@example.test'],
+  ['Change password', 'New password', 'sample password 2'],
+]) {
+  test(`leaving ${row} asks only when something was typed`, async ({ page, server }) => {
+    await signIn(page, await newMember(server.url));
+    await openSettings(page, row);
+    await expect(page.getByLabel(field)).toBeVisible();
+    await button(page, 'Back').click();
+    await page.getByRole('button', { name: new RegExp(`^${row}`) }).click();
+    await page.getByLabel(field).fill(typed);
+    if (row === 'Name') await checkScreen(page, 'name');
+
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page.getByLabel(field)).toHaveValue(typed);
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+}
 
 test('a new password takes the current one and signs out her other device', async ({
   page,
@@ -171,6 +201,7 @@ test('a new password takes the current one and signs out her other device', asyn
   await page.getByLabel('Current password').fill(her.password);
   await button(page, 'Save password').click();
   await expect(page.getByText('Password saved')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
   await other.reload();
   await expect(other.getByText('Your sign-in has ended')).toBeVisible();
@@ -183,9 +214,14 @@ test('a confirmed address changes only once the new one is confirmed', async ({ 
   await confirmAddress(server, her);
   await signIn(page, her);
   await openSettings(page, 'Email address');
-  await page.getByRole('textbox', { name: 'New email' }).fill(email);
+  await page.getByRole('textbox', { name: 'New email' }).fill(her.email);
   await page.getByLabel('Current password').fill(her.password);
   await button(page, 'Save address').click();
+  await expect(page.getByText('Your address stays as it is')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'New email' }).fill(email);
+  await page.getByLabel('Current password').fill(her.password);
+  await page.keyboard.press('Enter');
   await expect(page.getByText(`Your address changes to ${email}`)).toBeVisible();
 
   await page.goto(await mailedLink(server, email));

@@ -111,6 +111,7 @@ test("a mistyped address's owner gets an empty account, and she is asked for a n
   const owner = await newDevice();
   await owner.goto(await mailedLink(server, her.email));
   await button(owner, 'Start a new account').click();
+  await checkScreen(owner, 'link-anew');
   await button(owner, 'Yes, start empty').click();
   await onboard(owner);
   expect(await storedText(owner)).not.toContain('private sample');

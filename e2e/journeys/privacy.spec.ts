@@ -7,7 +7,6 @@ import {
   openSettings,
   signOut,
   storedText,
-  welcome,
   writeNote,
 } from '../support/account';
 
@@ -41,7 +40,9 @@ test('acceptance check 11: deleting the account signs her out and leaves a pendi
   await expect(page.getByText('Your account is closed')).toBeVisible();
   await expect.poll(() => storedText(page)).not.toContain(id);
   await other.reload();
-  await expect(welcome(other)).toBeVisible();
+  await expect(other.getByText('Your account is closed')).toBeVisible();
+  await expect.poll(() => storedText(other)).not.toContain(id);
+  await checkScreen(other, 'welcome-deleted');
 
   // The stored request, and not only the reply, is what now refuses her password.
   await server.restart();
@@ -49,6 +50,62 @@ test('acceptance check 11: deleting the account signs her out and leaves a pendi
   await fillWelcome(page, her.email, her.password);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText(/delet/);
+});
+
+test('a device whose sign-in had already ended removes its copy after a deletion', async ({
+  page,
+  server,
+}) => {
+  const her = await newMember(server.url, HISTORY);
+  await signIn(page, her);
+  await her.call('PUT', '/account/password', {
+    password: 'sample password 2',
+    current_password: her.password,
+  });
+  await page.reload();
+  await expect(button(page, 'Remove my data from this device')).toBeVisible();
+  await checkScreen(page, 'welcome-expired');
+
+  await signIn(page, await newMember(server.url));
+  await signOut(page);
+  await expect(page.getByText('Data from an earlier sign-in')).toBeVisible();
+  await checkScreen(page, 'welcome-earlier');
+  expect(await storedText(page)).toContain('private sample');
+
+  await her.call('POST', '/account/deletion');
+  await page.reload();
+  await expect.poll(() => storedText(page)).not.toContain('private sample');
+  await expect(page.getByText('You’re signed out')).toBeVisible();
+  await expect(page.getByText('Data from an earlier sign-in')).toHaveCount(0);
+});
+
+test('a deletion whose reply is lost still removes her data', async ({ page, server }) => {
+  await signIn(page, await newMember(server.url, HISTORY));
+  await page.route('**/account/deletion', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await openSettings(page, 'Delete account');
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText(/cannot be reached|Your account is closed/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Your account is closed')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toContain('private sample');
+});
+
+test('a question left open in one tab is not put to the next account', async ({ page, server }) => {
+  await signIn(page, await newMember(server.url, HISTORY));
+  await openSettings(page, 'Delete account');
+  await button(page, 'Delete my account').click();
+  await checkScreen(page, 'delete-question');
+
+  const tab = await page.context().newPage();
+  await tab.goto(server.url);
+  await signOut(tab);
+  await signIn(tab, await newMember(server.url, { profile: { display_name: 'Other' } }));
+  await expect(page.getByText('Hello, Other')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await storedText(page)).not.toContain('private sample');
 });
 
 test('no script can read a token, and signing out leaves nothing of hers', async ({

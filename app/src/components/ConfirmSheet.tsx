@@ -6,6 +6,8 @@ import { Button, Sheet, Stack, Text } from './ui';
 export function ConfirmSheet(): ReactElement | null {
   const question = useOverlays(state => state.question);
   const [confirmed, setConfirmed] = useState<boolean | null>(null);
+  // A change of account can take the question away while the sheet is closing.
+  if (!question && confirmed !== null) setConfirmed(null);
   if (!question) return null;
 
   const finish = (): void => {

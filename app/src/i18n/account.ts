@@ -1,5 +1,8 @@
-import { APP_NAME, MAGIC_LINK_MINUTES, PASSWORD_MIN_LENGTH } from '@marea/core';
+import { APP_NAME, ERASE_AFTER_DAYS, MAGIC_LINK_MINUTES, PASSWORD_MIN_LENGTH } from '@marea/core';
 import { plural } from './common';
+
+const lostChanges = (count: number): string =>
+  `${plural(count, 'change')} on this device ${count === 1 ? 'has' : 'have'} not reached your account, and will be lost for good.`;
 
 export const fields = {
   email: 'Email',
@@ -21,17 +24,24 @@ export const welcome = {
   forgotten: 'Forgotten password?',
   privacy: 'Privacy',
   offline: 'You’re offline. Connect to sign in.',
-  linkSentTitle: 'Check your email',
   linkSent: (email: string): string =>
     `A link is on its way to ${email}. It works once, for ${MAGIC_LINK_MINUTES} minutes. If you can’t see it, look in your spam folder.`,
   thenSetPassword: 'It signs you in. You can then choose a new password in Settings.',
+  earlierData:
+    'Data from an earlier sign-in is still on this device, hidden until that account signs in again.',
   remove: 'Remove my data from this device',
-  removeQuestion: 'Remove your data?',
+  removeEarlier: 'Remove that data',
+  removeQuestion: 'Remove the data?',
+  removeEffect: (unsynced: number): string =>
+    unsynced > 0
+      ? `${lostChanges(unsynced)} To keep everything, sign in again first.`
+      : 'It stays in its account, and is removed from this device.',
   removeConfirm: 'Remove it',
   ending: {
     signedOut: 'You’re signed out, and your data is off this device.',
     expired: 'Your sign-in has ended. Sign in again, and anything that was waiting will sync.',
-    deleted: 'Your account is closed. Your records will be removed within 30 days.',
+    deleted:
+      'Your account is closed, and your data is off this device. Your records leave the server within 30 days.',
   },
 };
 
@@ -95,6 +105,10 @@ export const syncText = {
   waiting: (count: number): string => `${plural(count, 'change')} waiting to sync`,
   waitingDetail: 'Saved on this device, and sent when the server can be reached.',
   failed: 'The last sync didn’t finish',
+  refused: (count: number): string => `${plural(count, 'period')} not synced`,
+  refusedDetail: 'Open Home to choose which dates are right.',
+  incomplete: 'Your diary is still arriving',
+  incompleteDetail: 'The rest is fetched when the server can be reached.',
   now: 'Sync now',
 };
 
@@ -107,13 +121,15 @@ export const address = {
   unconfirmedBody: (email: string): string =>
     `Open the link sent to ${email}. Until you do, a forgotten password could lock you out. If the address is wrong, correct it below.`,
   pendingBody: (email: string): string =>
-    `Your address changes to ${email} once you open the link sent there.`,
+    `Your address changes to ${email} once you open the link sent there. If none arrives, send it again.`,
   confirmedBody: (email: string): string => `You sign in with ${email}, which is confirmed.`,
   add: 'Add an address',
   resend: 'Send the link again',
   sent: (email: string | null): string => `Link sent to ${email}`,
   newAddress: 'New email',
   save: 'Save address',
+  saved: 'Address saved',
+  unchanged: 'Your address stays as it is',
 };
 
 export const password = {
@@ -132,7 +148,7 @@ export const exportText = {
   csvBody: 'One row a day, with flow, symptoms, mood, tags and note. Works offline.',
   csv: 'Export CSV',
   jsonTitle: 'Everything',
-  jsonBody: 'Your account and every record of yours, with changes that are still waiting to sync.',
+  jsonBody: 'Your account and every record of yours, with logs that are still waiting to sync.',
   json: 'Export JSON',
   offline: 'You’re offline. The CSV still works.',
   incomplete: 'Your diary is still being fetched to this device. Stay connected, then try again.',
@@ -144,7 +160,7 @@ export const leaving = {
   question: 'Sign out?',
   body: 'Your logs stay in your account, and are removed from this device.',
   unsynced: (count: number): string =>
-    `${plural(count, 'change')} on this device ${count === 1 ? 'has' : 'have'} not reached your account, and will be lost for good. To keep everything, save any draft and let the app sync first.`,
+    `${lostChanges(count)} To keep everything, save any draft and let the app sync first.`,
   noWayBack: 'Your account has no address, so you won’t be able to sign in to it again.',
   anyway: 'Sign out anyway',
   stay: 'Stay signed in',
@@ -154,8 +170,9 @@ export const deletion = {
   title: 'Delete account',
   effects: [
     'You are signed out everywhere, and nobody can open the account again.',
-    'Your data is removed from this device at once.',
+    'Your data is removed from this device at once, and from your others when they next open the app online.',
     'Your logs, periods, appointments, messages and requests are removed from the server within 30 days.',
+    `Your email address can start a new account after ${ERASE_AFTER_DAYS} days.`,
   ],
   exportFirst: 'Export your data first',
   start: 'Delete my account',
@@ -177,7 +194,7 @@ export const privacy = {
     },
     {
       title: 'Who can read it',
-      body: 'In the app, only you can read your periods and day logs. A professional sees your name and the bookings, messages and care requests that involve them. An admin sees care requests and deletion requests.',
+      body: 'In the app, only you can read your periods and day logs. Your questions to the assistant are yours alone too. A professional sees your name and the bookings, messages and care requests that involve them. An admin sees your care requests without your name, an application to be a professional, and a deletion request.',
     },
     {
       title: 'What this doesn’t protect against',
@@ -185,7 +202,7 @@ export const privacy = {
     },
     {
       title: 'Leaving',
-      body: 'Signing out removes your data from this device. Deleting your account removes your records from the server within 30 days, though copies can remain for a time in the operator’s backups. Your conversations go for both people. You can export everything first.',
+      body: 'Signing out removes your data from this device. Deleting your account removes it from your other devices when they next open the app online, and from the server within 30 days, though copies can remain for a time in the operator’s backups. Your conversations go for both people. You can export everything first.',
     },
   ],
 };

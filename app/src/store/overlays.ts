@@ -48,7 +48,9 @@ export function showEmergency(): void {
 }
 
 // A toast can name a mood or a tag, and its Undo holds her diary: neither is for the next account.
+// Nor is a question, whose yes could delete that account in place of hers.
 useSession.subscribe((session, before) => {
-  if (before.account && session.account?.id !== before.account.id)
-    useOverlays.setState({ toast: null });
+  if (!before.account || session.account?.id === before.account.id) return;
+  useOverlays.getState().question?.answer(false);
+  useOverlays.setState({ toast: null, question: null });
 });

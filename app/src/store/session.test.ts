@@ -5,10 +5,12 @@ import { openLink, revokeEndedSignIn, signOut } from '@api/services/auth';
 import { openDiary } from '@diary/device';
 import notifee from '@notifee/react-native';
 import { storage } from '@platform/storage';
+import { FileSystem } from 'react-native-file-access';
 import * as Keychain from 'react-native-keychain';
 import { TEST_ACCOUNT } from '../../testing/fakeAuth';
 import { installMemoryApi } from '../../testing/memoryApi';
 import { accountKey, onRemoveAccountData } from './accountData';
+import { askToConfirm, useOverlays } from './overlays';
 import { restoreSession, useSession } from './session';
 
 const OTHER = { id: '22222222-2222-4222-8222-222222222222' };
@@ -78,6 +80,19 @@ it("removes her data and reminders on signing out, and nobody else's", async () 
   expect(await storage.getItem(othersKey)).toBe('unsynced');
   expect(remover).toHaveBeenCalledWith(TEST_ACCOUNT.id);
   expect(notifee.cancelAllNotifications).toHaveBeenCalled();
+});
+
+it('removes an export that was cut short when she signs out', async () => {
+  FileSystem.exists.mockResolvedValueOnce(true);
+  await signOut();
+  expect(FileSystem.unlink).toHaveBeenCalledWith(expect.stringMatching(/shared$/));
+});
+
+it("answers no to an open question when the account changes, so that it is not the next one's", async () => {
+  const answer = askToConfirm({ title: 'Delete your account?', body: '', confirmLabel: 'Delete' });
+  await api.signIn(OTHER);
+  expect(useOverlays.getState().question).toBeNull();
+  expect(await answer).toBe(false);
 });
 
 it('finishes an interrupted removal at the next start', async () => {

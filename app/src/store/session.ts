@@ -1,10 +1,9 @@
 import type { AccessClaims, Role } from '@marea/core';
 import { credentials } from '@platform/credentials';
-import { cancelAllReminders } from '@platform/notifications';
 import { storage } from '@platform/storage';
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
-import { removeAccountData } from './accountData';
+import { removeAccountData, removeTraces, storedAccountIds } from './accountData';
 
 export interface Identity {
   id: string;
@@ -77,7 +76,7 @@ export async function followStoredSession(): Promise<Identity | null> {
 }
 
 async function finishRemoval(accountId: string): Promise<void> {
-  await removeAccountData(accountId);
+  await Promise.all([removeAccountData(accountId), removeTraces()]);
   const { removing, ...rest } = await readStored();
   if (removing === accountId) await store(rest);
 }
@@ -103,16 +102,32 @@ export async function endSession(accountId: string, ending: Ending): Promise<voi
   await store(ended).catch(() => storage.removeItem(KEY)); // A full device still signs out.
   show(ended);
   credentials.announce(removing ?? null);
-  await (removing ? finishRemoval(removing) : cancelAllReminders());
+  await (removing ? finishRemoval(removing) : removeTraces());
 }
 
-/** The account whose data an expired sign-in has just left on the device. */
-export async function keptAccountId(): Promise<string | undefined> {
-  return (await readStored()).kept;
+/** The accounts whose data waits, hidden, on this device because their sign-in expired. */
+export async function keptAccountIds(): Promise<string[]> {
+  const { account, removing } = await readStored();
+  return (await storedAccountIds()).filter(id => id !== account?.id && id !== removing);
+}
+
+/** Removes a kept account's data, unless she has just signed back in to it. */
+export function removeKeptAccount(
+  accountId: string,
+  ending: Exclude<Ending, 'expired'>,
+): Promise<void> {
+  return credentials.exclusively(async () => {
+    const { account, kept } = await readStored();
+    if (account?.id === accountId) return;
+    // Welcome speaks only of the last sign-in, so that nobody is told about another's account.
+    await (kept === accountId ? endSession(accountId, ending) : removeAccountData(accountId));
+  });
 }
 
 credentials.onAnnouncement(async removedAccountId => {
   const account = await followStoredSession();
+  // A tab times its own reminders.
+  if (!account) await removeTraces();
   // This tab may have written something of hers while the other was removing it.
   if (removedAccountId && removedAccountId !== account?.id) {
     await removeAccountData(removedAccountId);

@@ -1,7 +1,7 @@
 import { isTemporary } from '@api/errors';
-import { Button, ErrorState, Sheet, Skeleton, Stack, Text } from '@components/ui';
+import { Button, ErrorState, Notice, Sheet, Skeleton, Stack, Text } from '@components/ui';
 import { useAccount } from '@hooks/queries/account';
-import { link } from '@i18n/account';
+import { leaving, link } from '@i18n/account';
 import { common } from '@i18n/common';
 import { type ReactElement, useState } from 'react';
 import { LinkProof } from './components/LinkProof';
@@ -17,12 +17,14 @@ const TITLES: Record<LinkStep['name'], string> = {
 
 /** A link may be for another account, and must not replace the signed-in one unasked. */
 function AskFirst({ token, flow }: { token: string; flow: LinkFlow }): ReactElement {
+  const email = useAccount().data?.email;
   return (
     <>
       <Stack gap="xs">
-        <Text variant="strong">{link.ask(useAccount().data?.email)}</Text>
+        <Text variant="strong">{link.ask(email)}</Text>
         <Text>{link.askEffect}</Text>
       </Stack>
+      {email === null && <Notice tone="danger" message={leaving.noWayBack} />}
       <Stack gap="sm">
         <Button label={link.open} onPress={() => flow.start({ token })} />
         <Button variant="secondary" label={common.cancel} onPress={() => flow.goTo(null)} />

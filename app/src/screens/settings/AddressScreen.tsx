@@ -1,8 +1,10 @@
 import { changeEmail } from '@api/services/account';
 import { FormFailure, showOnForm } from '@components/FormFailure';
+import { QueryView } from '@components/QueryView';
 import { Button, Card, FormTextField, Screen } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useAccountChange } from '@hooks/queries/account';
+import { useAccount, useAccountChange } from '@hooks/queries/account';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { address, fields, settings } from '@i18n/account';
 import { type Account, changeEmailSchema } from '@marea/core';
 import { currentPasswordInput, emailInput } from '@screens/auth/components/fields';
@@ -10,7 +12,6 @@ import { showToast } from '@store/overlays';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AddressStatus } from './components/AddressStatus';
-import { WithAccount } from './components/WithAccount';
 
 function AddressForm({ account }: { account: Account }): ReactElement {
   const needsPassword = account.email_confirmed && account.needs_current_password;
@@ -20,16 +21,19 @@ function AddressForm({ account }: { account: Account }): ReactElement {
     defaultValues: { email: '' },
     shouldUnregister: true,
   });
+  useDiscardGuard(!!form.formState.dirtyFields.email);
   const submit = form.handleSubmit(input =>
     change.mutate(input, {
-      onSuccess: () => {
+      onSuccess: ({ email_confirmed, pending_email }) => {
         form.reset();
-        showToast(address.sent(input.email));
+        // The reply does not say whether the mail left, so this does not claim it.
+        showToast(email_confirmed && !pending_email ? address.unchanged : address.saved);
       },
       onError: error =>
         showOnForm(form, error, { email_taken: 'email', wrong_password: 'current_password' }),
     }),
   );
+  const send = (): void => void (change.isPending || submit());
   return (
     <Card>
       <FormTextField
@@ -37,6 +41,8 @@ function AddressForm({ account }: { account: Account }): ReactElement {
         control={form.control}
         name="email"
         label={address.newAddress}
+        enterKeyHint={needsPassword ? 'next' : 'done'}
+        onSubmitEditing={needsPassword ? () => form.setFocus('current_password') : send}
       />
       {needsPassword && (
         <FormTextField
@@ -44,10 +50,12 @@ function AddressForm({ account }: { account: Account }): ReactElement {
           control={form.control}
           name="current_password"
           label={fields.currentPassword}
+          enterKeyHint="done"
+          onSubmitEditing={send}
         />
       )}
       <FormFailure errors={form.formState.errors} />
-      <Button label={address.save} busy={change.isPending} onPress={() => submit()} />
+      <Button label={address.save} busy={change.isPending} onPress={send} />
     </Card>
   );
 }
@@ -55,14 +63,14 @@ function AddressForm({ account }: { account: Account }): ReactElement {
 export function AddressScreen(): ReactElement {
   return (
     <Screen title={address.title} offlineMessage={settings.needsConnection}>
-      <WithAccount>
+      <QueryView query={useAccount()}>
         {account => (
           <>
             <AddressStatus account={account} />
             <AddressForm account={account} />
           </>
         )}
-      </WithAccount>
+      </QueryView>
     </Screen>
   );
 }

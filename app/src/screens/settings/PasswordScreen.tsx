@@ -1,18 +1,18 @@
 import { changePassword } from '@api/services/account';
 import { requestLink } from '@api/services/auth';
 import { FormFailure, showOnForm } from '@components/FormFailure';
+import { QueryView } from '@components/QueryView';
 import { Button, Card, FormTextField, Screen, Text } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useAccount, useAccountChange } from '@hooks/queries/account';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { fields, password, settings } from '@i18n/account';
 import { type Account, changePasswordSchema } from '@marea/core';
-import { useNavigation } from '@react-navigation/native';
 import { currentPasswordInput, newPasswordInput } from '@screens/auth/components/fields';
 import { showFailure, showToast } from '@store/overlays';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { WithAccount } from './components/WithAccount';
 
 function ForgottenPassword({ email }: { email: string }): ReactElement {
   const mail = useMutation({
@@ -31,18 +31,19 @@ function ForgottenPassword({ email }: { email: string }): ReactElement {
 }
 
 function PasswordForm({ account }: { account: Account }): ReactElement {
-  const navigation = useNavigation();
   const change = useAccountChange(changePassword);
   const form = useForm({
     resolver: zodResolver(changePasswordSchema),
     defaultValues: { password: '' },
     shouldUnregister: true,
   });
+  // A password manager fills the current one unasked, so only the new one counts as typed.
+  const close = useDiscardGuard(!!form.formState.dirtyFields.password);
   const submit = form.handleSubmit(input =>
     change.mutate(input, {
       onSuccess: () => {
         showToast(password.saved);
-        navigation.goBack();
+        close();
       },
       onError: error => showOnForm(form, error, { wrong_password: 'current_password' }),
     }),
@@ -55,6 +56,8 @@ function PasswordForm({ account }: { account: Account }): ReactElement {
           control={form.control}
           name="current_password"
           label={fields.currentPassword}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
         />
       )}
       <FormTextField
@@ -63,6 +66,8 @@ function PasswordForm({ account }: { account: Account }): ReactElement {
         name="password"
         label={fields.newPassword}
         hint={fields.passwordHint}
+        enterKeyHint="done"
+        onSubmitEditing={() => void (change.isPending || submit())}
       />
       <Text variant="small" color="quiet">
         {password.effect}
@@ -77,13 +82,14 @@ function PasswordForm({ account }: { account: Account }): ReactElement {
 }
 
 export function PasswordScreen(): ReactElement {
-  const isFirst = useAccount().data?.has_password === false;
+  const query = useAccount();
+  const isFirst = query.data?.has_password === false;
   return (
     <Screen
       title={isFirst ? password.set : password.change}
       offlineMessage={settings.needsConnection}
     >
-      <WithAccount>{account => <PasswordForm account={account} />}</WithAccount>
+      <QueryView query={query}>{account => <PasswordForm account={account} />}</QueryView>
     </Screen>
   );
 }

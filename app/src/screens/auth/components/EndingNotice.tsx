@@ -1,36 +1,38 @@
+import { removeKeptData, useHasKeptData } from '@api/services/keptAccounts';
 import { Button, Notice } from '@components/ui';
-import { leaving, welcome } from '@i18n/account';
+import { welcome } from '@i18n/account';
 import { askToConfirm, showFailure } from '@store/overlays';
-import { endSession, keptAccountId, useSession } from '@store/session';
+import { keptAccountIds, useSession } from '@store/session';
 import { countUnsynced } from '@store/unsynced';
 import type { ReactElement } from 'react';
 
-async function removeKeptData(): Promise<void> {
-  const accountId = await keptAccountId();
-  if (!accountId) return;
-  const unsynced = await countUnsynced(accountId);
+async function askAndRemove(): Promise<void> {
+  const accountIds = await keptAccountIds();
+  const counts = await Promise.all(accountIds.map(countUnsynced));
   const confirmed = await askToConfirm({
     title: welcome.removeQuestion,
-    body: unsynced > 0 ? leaving.unsynced(unsynced) : leaving.body,
+    body: welcome.removeEffect(counts.reduce((sum, count) => sum + count, 0)),
     confirmLabel: welcome.removeConfirm,
     destructive: true,
   });
-  if (confirmed && accountId === (await keptAccountId())) await endSession(accountId, 'signedOut');
+  if (confirmed) await removeKeptData(accountIds);
 }
 
-/** Why she is back on Welcome. */
-export function EndingNotice(): ReactElement | null {
+/** Why she is back on Welcome, and a way to remove what an ended sign-in left behind. */
+export function EndingNotice(): ReactElement {
   const ending = useSession(session => session.ending);
-  if (!ending) return null;
+  const remove = useHasKeptData() && (
+    <Button
+      variant="plain"
+      label={ending === 'expired' ? welcome.remove : welcome.removeEarlier}
+      onPress={() => askAndRemove().catch(showFailure)}
+    />
+  );
+  if (ending === 'expired') return <Notice message={welcome.ending.expired}>{remove}</Notice>;
   return (
-    <Notice message={welcome.ending[ending]}>
-      {ending === 'expired' && (
-        <Button
-          variant="plain"
-          label={welcome.remove}
-          onPress={() => removeKeptData().catch(showFailure)}
-        />
-      )}
-    </Notice>
+    <>
+      {ending && <Notice message={welcome.ending[ending]} />}
+      {remove && <Notice message={welcome.earlierData}>{remove}</Notice>}
+    </>
   );
 }

@@ -1,8 +1,8 @@
-import { Card, GradientHeader, Stack } from '@components/ui';
+import { Card, FormScroll, GradientHeader, Stack } from '@components/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { column, space, themedStyles } from '@theme/index';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface HeroPageProps {
@@ -23,11 +23,7 @@ export function HeroPage({ hero, children, below }: HeroPageProps): ReactElement
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}
-      >
+      <FormScroll contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}>
         <GradientHeader style={{ paddingTop: insets.top }}>
           <Stack gap="sm" style={[styles.column, styles.hero]}>
             {hero}
@@ -37,7 +33,7 @@ export function HeroPage({ hero, children, below }: HeroPageProps): ReactElement
           <Card raised>{children}</Card>
           {below}
         </Stack>
-      </ScrollView>
+      </FormScroll>
       <View style={[styles.behindStatusBar, { height: insets.top }]} />
     </KeyboardAvoidingView>
   );

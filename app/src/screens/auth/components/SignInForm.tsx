@@ -1,14 +1,14 @@
 import { requestLink, signIn, signUp } from '@api/services/auth';
 import { FormFailure, showOnForm } from '@components/FormFailure';
-import { Button, FormTextField, Segments, Sheet, Stack, Text } from '@components/ui';
+import { Button, FormTextField, Notice, Segments, Stack, Text } from '@components/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fields, welcome } from '@i18n/account';
-import { common } from '@i18n/common';
 import { emailSchema, loginSchema, signupSchema } from '@marea/core';
 import { useSession } from '@store/session';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { currentPasswordInput, emailInput, newPasswordInput } from './fields';
 
 const MODES = [
@@ -19,7 +19,7 @@ const MODES = [
 export function SignInForm(): ReactElement {
   const ending = useSession(session => session.ending);
   const [isNew, setIsNew] = useState(ending === null || ending === 'deleted');
-  const [sent, setSent] = useState({ visible: false, email: '', forgotten: false });
+  const [sent, setSent] = useState<{ email: string; forgotten: boolean } | null>(null);
   const form = useForm({
     resolver: zodResolver(isNew ? signupSchema : loginSchema),
     defaultValues: { email: '', password: '' },
@@ -35,11 +35,16 @@ export function SignInForm(): ReactElement {
 
   async function sendLink(forgotten: boolean): Promise<void> {
     form.clearErrors();
+    setSent(null);
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     const email = emailSchema.parse(form.getValues('email'));
-    mail.mutate({ email }, { onSuccess: () => setSent({ visible: true, email, forgotten }) });
+    Keyboard.dismiss();
+    const onSuccess = (): void => {
+      setSent({ email, forgotten });
+      AccessibilityInfo.announceForAccessibility(welcome.linkSent(email));
+    };
+    mail.mutate({ email }, { onSuccess });
   }
-  const closeSheet = (): void => setSent({ ...sent, visible: false });
 
   return (
     <>
@@ -70,6 +75,14 @@ export function SignInForm(): ReactElement {
         onSubmitEditing={() => void (isSubmitting || submit())}
       />
       <FormFailure errors={errors} />
+      {/* Not a sheet: iOS shows one at a time, and the link opens its own when she comes back. */}
+      {sent && (
+        <View role="status">
+          <Notice tone="success" icon="email" message={welcome.linkSent(sent.email)}>
+            {sent.forgotten && <Text variant="small">{welcome.thenSetPassword}</Text>}
+          </Notice>
+        </View>
+      )}
       <Stack gap="sm">
         <Button
           label={isNew ? welcome.createAccount : welcome.signIn}
@@ -92,11 +105,6 @@ export function SignInForm(): ReactElement {
           />
         )}
       </Stack>
-      <Sheet visible={sent.visible} title={welcome.linkSentTitle} onClose={closeSheet}>
-        <Text>{welcome.linkSent(sent.email)}</Text>
-        {sent.forgotten && <Text>{welcome.thenSetPassword}</Text>}
-        <Button label={common.done} onPress={closeSheet} />
-      </Sheet>
     </>
   );
 }
