@@ -35,6 +35,19 @@ test('acceptance check 5: a red flag shows the Emergency sheet first, then educa
   await checkScreen(page, 'assistant-red-flag');
 });
 
+test('a pregnancy that she mentioned earlier makes spotting a red flag', async ({
+  page,
+  server,
+}) => {
+  await openAssistant(page, server);
+  await send(page, 'I am 10 weeks pregnant and tired');
+  await expect(page.getByRole('heading', { name: 'Tiredness' })).toBeVisible();
+  await expect(sheet(page)).toBeHidden();
+  await page.getByRole('checkbox', { name: 'Spotting' }).click();
+  await button(page, 'Send').click();
+  await expect(sheet(page)).toBeVisible();
+});
+
 test('chips get topics with a source, and lead to the Directory', async ({ page, server }) => {
   await openAssistant(page, server);
   await checkScreen(page, 'assistant-empty');

@@ -5,7 +5,7 @@ export const assistant = {
   disclaimer: 'Educational information only. It is not a diagnosis or a professional’s advice.',
   offline: `You’re offline, so the assistant can’t answer. ${IF_URGENT}`,
   welcome:
-    'Pick symptoms or describe what you notice, and I’ll share general information. If you could be pregnant or gave birth in the past year, say so in each message.',
+    'Pick symptoms or describe what you notice, and I’ll share general information. If you could be pregnant or gave birth in the past year, please say so.',
   field: 'Describe a symptom',
   symptoms: 'Symptoms',
   waiting: 'Looking that up…',

@@ -8,7 +8,23 @@ export const assistantQuestionSchema = z.object({
     text => text.trim() !== '',
     'Describe a symptom or ask a question.',
   ),
+  /** What she wrote before in this conversation, oldest first. It is read and not kept. */
+  earlier: z
+    .array(textSchema('A message', LIMITS.messageLength))
+    .refine(
+      messages => messages.join(' ').length <= LIMITS.messageLength,
+      `Earlier messages can hold at most ${LIMITS.messageLength.toLocaleString('en')} characters together.`,
+    )
+    .optional(),
 });
+export type AssistantQuestion = z.infer<typeof assistantQuestionSchema>;
+
+/** The latest messages that fit in a question's `earlier`. */
+export function recentMessages(messages: string[]): string[] {
+  const recent = [...messages];
+  while (recent.join(' ').length > LIMITS.messageLength) recent.shift();
+  return recent;
+}
 
 /** Carries no ICD-10 code: a code must never read as a finding about her. */
 export const assistantTopicSchema = z.object({

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import phrases from '../../testing/assistantPhrases.json';
+import { filesIn, isRedFlag, readExamples } from '../../training/exampleFiles';
 import { matchRules } from './match';
+import { read } from './reading';
 import { rules } from './rules';
 import { vocabulary } from './vocabulary';
+import { hints } from './vocabulary/hints';
+import weights from './weights/weights.json';
 
 const keys = text => matchRules(text).map(rule => rule.key);
 const flagged = text => matchRules(text).some(rule => rule.redFlag);
@@ -112,14 +116,17 @@ test.each([
 });
 
 test('typos are corrected, and real words are not', () => {
-  expect(['sevear pian', 'im pregant and bleding', 'i fianted'].filter(flagged)).toHaveLength(3);
-  expect(['several pains', 'i painted today', 'pregnant and blending'].filter(flagged)).toEqual([]);
+  const meets = text => read(text).met.some(rule => rule.redFlag);
+  expect(['sevear pian', 'im pregant and bleding', 'i fianted'].filter(meets)).toHaveLength(3);
+  expect(['several pains', 'i painted today', 'pregnant and blending'].filter(meets)).toEqual([]);
 });
 
 test.each([
   'trying a new pill and spotting',
   'multiple days of spotting',
   'trapped wind',
+  'does my multivitamin have enough folic acid',
+  'can CBT help with worrying',
   'my pants feel tight',
   'i sleep on my left side',
   'the nurse said my discharge smells off',
@@ -128,10 +135,50 @@ test.each([
   expect(keys(text).filter(key => rules.find(rule => rule.key === key).redFlag)).toEqual([]);
 });
 
+test.each(['hi', 'thanks', 'ok', '?', 'qwrtz', 'Pregnant', 'Nausea', 'Cramps, Headache, Low mood'])(
+  'a bare word raises no alarm: %s',
+  text => expect(flagged(text)).toBe(false),
+);
+
+test('the weights were fitted to the present rules and examples', () => {
+  const examples = filesIn('examples').flatMap(readExamples);
+  const sample = fc.sample(fc.constantFrom(...examples), { seed: 1, numRuns: 500 });
+  const agreed = sample.filter(({ label, text }) => flagged(text) === isRedFlag(label));
+  expect(agreed.length / sample.length).toBeGreaterThan(0.95);
+  expect(weights.labels).toEqual([...new Set(examples.map(example => example.label))].sort());
+});
+
 test('every concept that is named exists, and every concept is used', () => {
   const sources = [...Object.values(vocabulary), ...rules.map(rule => rule.when)].join('\n');
-  const named = new Set(sources.match(/(?<=@)[a-zA-Z]+/g));
+  const named = new Set([...sources.match(/(?<=@)[a-zA-Z]+/g), ...Object.keys(hints)]);
   expect([...named].sort()).toEqual(Object.keys(vocabulary).sort());
+});
+
+test('an everyday story cannot drown a red flag that no phrase meets', () => {
+  const flag = 'my kids would be over it in a year, they would forget they ever had me';
+  const story = 'I get cramps and bloating every month and my skin breaks out a little. '.repeat(
+    12,
+  );
+  expect(read(flag).met.filter(rule => rule.redFlag)).toEqual([]);
+  expect([flag, story, story + flag, `${flag}. ${story}`].map(flagged)).toEqual([
+    true,
+    false,
+    true,
+    true,
+  ]);
+});
+
+test.each([
+  [['i am 10 weeks pregnant'], 'spotting', true],
+  [['i am 10 weeks pregnant', 'tiredness', 'spotting'], 'still spotting', true],
+  [['spotting'], 'i am 10 weeks pregnant', true],
+  [['i gave birth last week'], 'fever', true],
+  [['i am 10 weeks pregnant'], 'acne', false],
+  [['could i be pregnant', 'the test says i am not pregnant'], 'spotting', false],
+  [['i fainted'], 'acne', false],
+  [['cramps'], 'spotting', false],
+])('after %j, "%s" is a red flag: %s', (earlier, text, redFlag) => {
+  expect(matchRules(text, earlier).some(rule => rule.redFlag)).toBe(redFlag);
 });
 
 test('any text gets an answer, and cannot hide a red flag in a later sentence', () => {

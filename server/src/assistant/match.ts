@@ -1,38 +1,14 @@
-import { Message } from './language/message';
-import { parseConcept, parsePhrase, splitList, wordsIn } from './language/phrases';
-import { createReader } from './language/reader';
+import { restatements } from './circumstances';
+import { read } from './reading';
 import { type Rule, rules } from './rules';
-import { vocabulary } from './vocabulary';
-import { things } from './vocabulary/things';
+import { rulesFor } from './weights/weigh';
+import weights from './weights/weights.json';
 
-const concepts = new Map(
-  Object.entries(vocabulary).map(([name, source]) => [
-    `@${name}`,
-    parseConcept(source, !(name in things)),
-  ]),
-);
-
-/** `a + b + -c` holds when a and b are anywhere in the message, and c is nowhere. */
-const compiled = rules.map(rule => ({
-  rule,
-  ways: splitList(rule.when).map(way =>
-    way.split(' + ').map(term => ({
-      wanted: !term.startsWith('-'),
-      phrase: parsePhrase(term.replace(/^-/, '')),
-    })),
-  ),
-}));
-
-const read = createReader(
-  [...Object.values(vocabulary), ...rules.map(rule => rule.when)].flatMap(wordsIn),
-);
+const matchAlone = (input: string): Rule[] => rulesFor(read(input), weights);
 
 /** Every rule that her words meet, the most pressing first. */
-export function matchRules(input: string): Rule[] {
-  const message = new Message(read(input), concepts);
-  return compiled
-    .filter(({ ways }) =>
-      ways.some(terms => terms.every(({ wanted, phrase }) => message.says(phrase) === wanted)),
-    )
-    .map(({ rule }) => rule);
+export function matchRules(input: string, earlier: string[] = []): Rule[] {
+  const inContext = restatements(input, earlier).flatMap(matchAlone);
+  const matched = new Set([...matchAlone(input), ...inContext.filter(rule => rule.redFlag)]);
+  return rules.filter(rule => matched.has(rule));
 }

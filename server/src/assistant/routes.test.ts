@@ -20,6 +20,22 @@ test('answers without codes, and keeps the question with them', async () => {
   ).toMatchObject([{ input, matched_codes: expect.arrayContaining(['N93.9']) }]);
 });
 
+test('reads earlier messages, up to a limit, and keeps only the question', async () => {
+  const her = await server.member();
+  const ask = earlier => her.post('/assistant/match', { input: 'spotting', earlier });
+  expect((await ask(['I am pregnant'])).body.red_flag).toBe(true);
+  expect((await ask([])).body.red_flag).toBe(false);
+  expect(await ask(['a'.repeat(1500), 'a'.repeat(1500)])).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining('2,000 characters together') },
+  });
+  const kept = await server.db
+    .select()
+    .from(assistantSessions)
+    .where(eq(assistantSessions.user_id, her.id));
+  expect(kept.map(session => session.input)).toEqual(['spotting', 'spotting']);
+});
+
 test.each([
   [' ', 'Describe a symptom'],
   ['a'.repeat(2001), 'at most 2,000'],

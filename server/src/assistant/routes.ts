@@ -17,8 +17,8 @@ export const routes: Routes = async app => {
         response: { 200: assistantReplySchema },
       },
     },
-    async ({ caller, body: { input } }) => {
-      const matched = matchRules(input);
+    async ({ caller, body: { input, earlier } }) => {
+      const matched = matchRules(input, earlier);
       const matched_codes = [...new Set(matched.map(rule => rule.code))];
       await caller.db
         .insert(assistantSessions)

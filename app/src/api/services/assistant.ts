@@ -1,6 +1,6 @@
-import type { AssistantReply } from '@marea/core';
+import type { AssistantQuestion, AssistantReply } from '@marea/core';
 import { http } from '../client';
 
-export async function askAssistant(input: string): Promise<AssistantReply> {
-  return (await http.post<AssistantReply>('/assistant/match', { input })).data;
+export async function askAssistant(question: AssistantQuestion): Promise<AssistantReply> {
+  return (await http.post<AssistantReply>('/assistant/match', question)).data;
 }

@@ -1,11 +1,11 @@
 import { askAssistant } from '@api/services/assistant';
-import type { AssistantReply } from '@marea/core';
+import type { AssistantQuestion, AssistantReply } from '@marea/core';
 import { showEmergency } from '@store/overlays';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
 /** A red flag opens the Emergency sheet before the reply shows, even if she has left the screen. */
-export function useAskAssistant(): UseMutationResult<AssistantReply, Error, string> {
+export function useAskAssistant(): UseMutationResult<AssistantReply, Error, AssistantQuestion> {
   return useMutation({
     mutationFn: askAssistant,
     onSuccess: reply => {

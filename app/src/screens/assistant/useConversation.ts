@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { messageOf } from '@api/errors';
 import { useAskAssistant } from '@hooks/queries/assistant';
 import { assistant } from '@i18n/assistant';
-import type { AssistantReply } from '@marea/core';
+import { type AssistantReply, recentMessages } from '@marea/core';
 
 export interface Exchange {
   input: string;
@@ -30,13 +30,17 @@ export function useConversation(): Conversation {
 
   function send(): void {
     const input = [...chosen, text.trim()].filter(Boolean).join(', ');
-    ask.mutate(input, {
-      onSuccess: reply => {
-        setExchanges(before => [...before, { input, reply }]);
-        setText(now => (now.startsWith(text) ? now.slice(text.length).trimStart() : now));
-        setChosen(now => now.filter(symptom => !chosen.includes(symptom)));
+    const earlier = recentMessages(exchanges.map(exchange => exchange.input));
+    ask.mutate(
+      { input, earlier },
+      {
+        onSuccess: reply => {
+          setExchanges(before => [...before, { input, reply }]);
+          setText(now => (now.startsWith(text) ? now.slice(text.length).trimStart() : now));
+          setChosen(now => now.filter(symptom => !chosen.includes(symptom)));
+        },
       },
-    });
+    );
   }
 
   return {
@@ -49,7 +53,7 @@ export function useConversation(): Conversation {
         now.includes(symptom) ? now.filter(each => each !== symptom) : [...now, symptom],
       ),
     send,
-    waitingFor: ask.isPending ? ask.variables : undefined,
+    waitingFor: ask.isPending ? ask.variables.input : undefined,
     error: ask.error ? assistant.failed(messageOf(ask.error)) : undefined,
   };
 }

@@ -31,7 +31,7 @@ export class Message {
   private readonly found = new Map<string, Spans>();
 
   constructor(
-    private readonly tokens: Token[],
+    readonly tokens: Token[],
     private readonly concepts: ReadonlyMap<string, Concept>,
   ) {
     tokens.forEach((readings, at) => {

@@ -12,8 +12,7 @@ export const redFlags: Wording[] = [
     summary:
       'Thoughts like these can ease with support, and asking for it is not a burden on anyone. For now, put distance between you and anything that could cause harm. If the thoughts are about a baby, lay the baby somewhere safe and call someone. If this is about someone else, stay with them and call together.',
     when: `@suicidal, @burden, @goodbyes, @means
-      @selfHarm, @harmingChild, @despair + -@everydayTrouble + -not suicide, @despair ... @despair
-      @finalHint
+      @selfHarm, @harmingChild, @despair ... @despair, @nearTheEnd
       not want to hurt|harm|cut|kill myself ... but|again|urge|scared|afraid`,
   },
   {
@@ -49,7 +48,7 @@ export const redFlags: Wording[] = [
       @afterBirth|@afterLoss + @bleeding|@protection + heavy|heavier|@pouring|@soaking|@dizzy|@shocked|@quickly|big|large|worse|bright|increase
       @afterBirth|@afterLoss + @bellyPain + @strong
       @afterBirth|@afterLoss + @bleeding|@protection + @abundant|fast|again_red, @afterBirth + hot + shake
-      @afterBirth|@afterLoss + pass .. size|big|huge, @afterBirth + @flowHint + @floodHint`,
+      @afterBirth|@afterLoss + pass .. size|big|huge`,
   },
   {
     key: 'heavy-bleeding',
@@ -68,10 +67,9 @@ export const redFlags: Wording[] = [
       bleed|blood + @dizzy|@shocked, heavy bleed + @today|@sudden|@lasting|help + -@habitual, $ heavy bleed $ + -@habitual
       soak|drench|saturate|bleed_through|flood .. @clothes|@protection + @bleeding|@protection|@period + -@habitual + -sweat
       @clothes|@protection .. soak|drench|saturate + @bleeding|@protection + -@habitual, @soaking .. @protection and .. @protection|@clothes + -@habitual
-      @unnamedFlow, @soaking + change + @quickly, @soaking|change|swap|empty + #3-20 time + in #1-5 hour + @protection|@bleeding|@period, @afterProcedure|@afterBirth|@afterLoss + gush|pour|flood, #3-60 .. @protection + @quickly, @soaking|change .. #3-60 + @today + @bleeding|@period|@protection + -@habitual
+      @unnamedFlow, @soaking + change + @quickly, @soaking|change|swap|empty + #3-20 time + in #1-5 hour + @protection|@bleeding|@period, @afterProcedure|@afterBirth|@afterLoss + gush|pour|flood, #3-60 .. @protection + @quickly
       bleed|blood|flow|@protection ... @abundant + -@habitual, @abundant ... bleed|blood|flow + -@habitual, @protection|@clothes + @soaking|drip|wet + @quickly + -sweat|@urine
       flow ... @pouring, #4-60 .. @protection + @today + wet|@soaking|finish|use|change
-      @flowHint + @floodHint + -@calm, @bleeding + @worry + @today|@lasting + -@calm
       @protection + @quickly + pass|leak|wet|stain|spill|drip + @clothes|@bleeding`,
   },
   {
@@ -86,7 +84,7 @@ export const redFlags: Wording[] = [
     summary:
       'If a baby’s movements slow, stop or change, call your maternity unit immediately, even at night. Don’t wait to see whether they pick up.',
     when: `@lessMoving + @pregnant|@baby|@kicks|kick, not|cant feel him|her .. move|kick|since|today|all, he|she .. not|stop|barely|hardly .. move|kick
-      @pregnant|@bumpHint + @movement + @smallerHint + -not stop, last feel him|her|@baby .. move|kick, not|cant .. feel .. wriggle|kick|flutter|movement, no|not|any wriggle|kick|movement since|today|all
+      last feel him|her|@baby .. move|kick, not|cant .. feel .. wriggle|kick|flutter|movement, no|not|any wriggle|kick|movement since|today|all
       @baby|@kicks + oddly|unusually|very|so|too|strangely|weirdly|really|gone|been still|quiet|calm|inactive + -old`,
   },
   {
@@ -100,9 +98,7 @@ export const redFlags: Wording[] = [
     when: `@pregnant + @bleeding|@leaking|@shoulderPain|@dizzy|@labour|@accident|@rigidBelly, @watersGone, @losingBaby
       @pregnant + @pain + @strong|@oneSide|@sudden|@incapable|@knifeLike|@shocked + -@painElsewhere, @pregnant + @bellyPain + @lasting|@strong|@oneSide
       @pregnant + @period .. start|come|back|heavy + -@latePeriod, @pregnant + like|got|start @period + -@latePeriod, @pregnant + @soaking .. @protection
-      @latePeriod + @shoulderPain, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular
-      @pregnant|@bumpHint + @lossHint|@bleeding + -@calm|@latePeriod|acne|spots|test, @pregnant + @bellyPain + @today|@worry + -@calm
-      @bumpHint + @bellyPain + @strong|@lasting|@oneSide|@sudden`,
+      @latePeriod + @shoulderPain, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular`,
   },
   {
     key: 'pregnancy-fever-vomiting',
@@ -112,8 +108,7 @@ export const redFlags: Wording[] = [
     source: cdcWarningSigns,
     summary:
       'In pregnancy and the year after it, a temperature of 38°C (100.4°F) or more needs care straight away. So does vomiting that keeps fluids from staying down.',
-    when: `@pregnant + @fever|@veryIll + -@nausea|@vomiting, @pregnant + @fever, @pregnant|@afterBirth + @cantKeepDown|@driedOut, @pregnant + #39-41 and|$ + hot|ache|sweat
-      @bumpHint + @fever|@cantKeepDown`,
+    when: `@pregnant + @veryIll + -@nausea|@vomiting, @pregnant + @fever, @pregnant|@afterBirth + @cantKeepDown|@driedOut, @pregnant + #39-41 and|$ + hot|ache|sweat`,
   },
   {
     key: 'pregnancy-pressure',
@@ -124,8 +119,7 @@ export const redFlags: Wording[] = [
     summary:
       'In pregnancy or after birth, a headache that won’t lift, disturbed sight, a swollen face or hands, pain under the ribs or a fit can go with dangerously high blood pressure. It needs checking straight away.',
     when: `@pregnant|@afterBirth + @sightTrouble|@sightLoss|@swollenFace|@highPressure|@upperBellyPain|@seizure|@confused
-      @pregnant|@afterBirth + @headache + @strong|@lasting|@sudden|swell|@vomiting, @headache + @swollenFace|@highPressure
-      @bumpHint + @sightTrouble|@swollenFace|@highPressure|@upperBellyPain, @pregnant|@bumpHint + vision|sight|eyesight`,
+      @pregnant|@afterBirth + @headache + @strong|@lasting|@sudden|swell|@vomiting, @headache + @swollenFace|@highPressure`,
   },
   {
     key: 'toxic-shock',
@@ -184,8 +178,7 @@ export const redFlags: Wording[] = [
       knife|stabbed .. @belly, pain + cant .. think|see|function|stop_cry|stop_shake + @strong
       @bellyPain + too|so|very much + cant, @pain + @sudden + cant|@strong + -@painElsewhere, @bellyPain + @rigidBelly
       @pills + scream|writhe|agony|cant_move|cant_stand + still|even|despite
-      @pain + @painHint + -@calm|@painElsewhere, @bellyPain + @strong + @worry|@oneSide + -@calm
-      @pain + @strong + @dizzy|@shocked|@vomiting + -@painElsewhere, @incapable + @vomiting|@period|@fever|never + -@calm`,
+      @pain + @strong + @dizzy|@shocked|@vomiting + -@painElsewhere`,
   },
   {
     key: 'fainting',
@@ -206,7 +199,7 @@ export const redFlags: Wording[] = [
     source: cdcWarningSigns,
     lastResort: true,
     summary:
-      'Some symptoms and situations need a person to judge them straight away, and an app can’t. If someone is hurting or threatening you, it is not your fault: get to a safe place and tell someone you trust.',
+      'Some symptoms and situations need a person to judge them straight away, and an app can’t. If you might harm yourself, or someone is hurting or threatening you, it is not your fault: get to a safe place, call a local crisis line and tell someone you trust.',
     when: `@alarm, @violence, @seizure, @headInjury, @cantKeepDown + @vomiting|water|fluid|drink|sip, @driedOut + @vomiting|@diarrhoea
       @fever + @confused|@stiffNeck|@shocked|@foulLoss|@afterProcedure|@veryIll|@dizzy, @fever + @urine|uti|kidney + back|side|flank|@vomiting
       #39.5-42.9|#103-107 + @fever + -@weeksAlong, @afterProcedure + @muchBlood|@veryHeavy|@extreme, @highPressure + #160-260

@@ -3,7 +3,7 @@ export const assault = {
     sa|saed me|by|last|yesterday|at|$, was|got|been sa|saed, sexual|sexually abuse|attack|violence|harass|exploit|coerce, abuse me|her, was|been|being abused|attacked|drugged|spiked
     force myself|it|his_way on|onto|into|in|inside, non consensual, without .. consent|permission, not|never|cant .. consent|consensual, against .. will, take advantage of me|her, take|taken advantage of $|by|last|when|while|at
     spike|drug .. drink|me, drink .. spike|drug, put|slip something in .. drink, @person attacked me|her
-    -sugar|insulin|temperature|fever spike
+    carnal knowledge, take turn ... me, -sugar|insulin|temperature|fever spike, -assault on, -violated .. privacy|rule|policy, -force myself on .. run|walk|diet
     mix|add|put something .. drink|juice|food|tea, have his way with, defile|deflower|outrage|disvirgin, forcefully|forcibly ... refuse|sex|no, do|did .. forcefully|forcibly, abuse of me|her, misbehave with me|her`,
   forced: `force|coerce|pressure|blackmail|threaten|bully|guilt|push|manipulate .. me|her|into|to, forced, @person make me|her !feel|laugh|happy|cry|a|dinner|tea|come|orgasm|so|angry|sad|anxious
     hold|pin|tie|push|shove me|her down|against|to|onto, hold|pin .. wrist|arm, cover .. mouth, not let me|her go|leave|up, not take no, no choice
@@ -15,6 +15,10 @@ export const assault = {
     refuse|resist, beg|begging him|them, not willing|ready|interested, against .. wish
     tell|told him|them never|no|not|stop, after|though .. i say|tell, not okay|ok|comfortable with
     ask|tell|beg him|them to $|stop, ask .. stop`,
+  overruled: `@person do|did|have it|that .. anyway|still|regardless, while i cry|lie_there|beg|froze, only with .. condom ... not, promise|agree .. condom ... not, not use|wear 1 ... tell|say|promise
+    i was #5-15 ... he|teacher|uncle|coach ... happen|did|touch, what he did to me, @person did this to me, @person .. rough ... stop|hurt|cry|no, not .. get him off|to_stop, feel dirty|violated|used ... he|him, @person not let me|her say|breathe|move
+    i|she say|tell|scream|shout|beg .. no|stop ... he|they|him, he|they ... i|she say|tell|scream|shout|beg .. no|stop $|and|but, never|not say yes, he not stop|listen $|and|when|even, not want it ... he|him, he ... i not want it|to $|and|but
+    wake .. he|him|someone|guy|man .. top|inside|touch|naked, too drunk .. say|know|consent|stop|remember, he .. bigger|stronger .. than me, he .. film|record|photo .. without|naked|secretly, pay .. sex ... force|make, against my|her wish, not my fault ... he, does it count .. if, was it .. assault|my_fault`,
   wentOn: `@person not stop|listen|care|get_off, keep going|on|doing|pushing|touching, carry on, continued, anyway|anyways|regardless, ignore me|it|her, still did|do|have|go|put, go ahead, do|did it .. anyway
     not get off, not pull out, finish anyway, did it|so $
     not leave|quit|give_up|let_up until, until i did|do|give|say|agree|let`,

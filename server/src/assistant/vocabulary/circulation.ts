@@ -5,12 +5,12 @@ export const circulation = {
     -faint line|positive|pink|smell|second`,
   shocked: `pale|clammy|ashen|grey_skin|pallor, cold sweat, white as, look|go|turn white|grey, lip .. blue|white|grey
     heart|pulse .. race|pound|fast|hammer|thump, racing|rapid|fast|pounding heart|pulse|heartbeat, palpitation, so|very|really|too|feel|and weak, shaky, -pale pink|yellow|brown|blood`,
-  fainted: `faint|collapse|unconscious|unresponsive|syncope|blackout|swoon, pass|black|conk|flake out, keel over, out cold
+  fainted: `faint|collapse|unconscious|unresponsive|syncope|blackout|swoon, pass|past|black clean? out, keel over, out cold
     lose consciousness, not conscious|responding|responsive, knock myself? out, everything|vision|world|it .. go|turn|fade to? black|dark|white
     wake|come_to|come_round|come_around|find .. on|off .. floor|ground|tile|pavement, come to|round|around .. people|blood|later, next thing .. floor|ground|know
     hit floor|ground|deck, leg|knee .. give way|out, leg|knee buckle, cant|not wake her|him|them, she|he not wake|come_round, drop|slump|crumple .. floor|ground
     was out for .. second|minute, not remember fall, fall .. not remember, go down like, go limp|floppy
-    -faint .. line|positive|pink|smell|odour|test|cramp|spotting|brown|mark, -line|test|positive .. faint, -blackout curtain|blind, -collapse|pass_out .. into|on|in|onto bed|sofa|couch
+    -faint .. line|positive|pink|smell|odour|test|cramp|spotting|brown|mark|streak, -line|test|positive .. faint, -blackout curtain|blind, -collapse|pass_out .. into|on|in|onto bed|sofa|couch
     was|been|were out for @about? #|few|minute|second|bit|while, out like a light ... bring|floor|shop|work|fall, bring me|her round|around, come|came round|to $|with|on|in|and|at|lying, leg went|go $|and|from|under
     wake .. with .. people|everyone|paramedic .. around|over|standing, next thing i know|remember, lose .. minute|second|time .. floor, go down .. shop|work|kitchen|bathroom|shower, have .. funny turn, lights go out, not know how .. floor|there|down, end up on floor|ground, catch me .. fall, fall .. unconscious
     -pass out leaflet|flyer|sweet|paper|card|invite|invitation, -routine|plan|diet|business|schedule|relationship|marriage|deal .. collapse, -faint idea|hope|chance|of_heart
@@ -26,9 +26,9 @@ export const circulation = {
   chestPain: `@chest .. pain|painful|hurt|ache|tight|tightness|pressure|heavy|crush|squeeze|stab|discomfort|agony|burn
     pain|ache|tight|tightness|pressure|heaviness|weight|crush|squeeze|stab|elephant|band|sharp|sit|knife .. @chest, heart attack
     @pain|sharp .. when|every_time|to|with|on|if .. breathe|inhale, breathe .. hurt|painful|stab, @pain .. down|into .. left_arm|jaw
-    -heart burn
+    -heart burn, -nearly|almost .. heart attack, -heavy heart, -heart .. heavy, -heart ache for
     pinch|prick|pang|oppression|stitch|catch|twinge|throb .. @chest, @pain|pinch ... in|on @chest, -blouse|bra|top|dress|shirt .. tight .. @chest`,
-  breathless: `breathless|breathlessness|gasp|wheeze|suffocate|winded|pant_for|choke|dyspnea
+  breathless: `breathless|breathlessness|gasp|wheeze|suffocate|dyspnea, pant for air|breathe, i|she choke
     cant|barely|hardly|not .. breathe, short|shortness|out of? breathe, hard|trouble|difficult|difficulty|struggle|problem|fight|effort .. breathe|air
     cant|not .. get|catch|enough .. air|oxygen, breathe .. hard|difficult|fast|shallow|laboured|labored|struggle|weird|funny|rapid|short, puffed out, air hunger, lip .. blue, blue lip
     -breathe exercise|technique

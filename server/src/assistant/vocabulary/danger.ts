@@ -1,7 +1,7 @@
 /** What sounds dangerous, whether or not it fits a situation. */
 export const danger = {
-  alarm: `ambulance|paramedic|sepsis|septic|anaphylaxis|anaphylactic|meningitis|appendicitis|torsion|poisoned|999|911|112|sos
-    emergency !contraception|contraceptive|pill|c|caesarean|cesarean|contact|fund|section, go|take|get|need|rush .. er|hospital now|$|tonight|right|or|for_this
+  alarm: `ambulance|paramedic|sepsis|septic|anaphylaxis|anaphylactic|meningitis|appendicitis|torsion|poisoned|sos, call|ring|dial 999|911|112
+    emergency !contraception|contraceptive|pill|coil|iud|method|c|caesarean|cesarean|contact|fund|section, go|take|get|need|rush .. er|hospital now|$|tonight|right|or|for_this
     think|feel|scared|afraid|am|is .. going to die, think|scared|afraid .. i|she die, am i die, life threatening, something .. seriously|very|really|terribly|badly wrong, impending doom
     need help now|urgently|immediately|fast|asap|right_now, cyst|appendix|tube|ovary .. burst|rupture|twist, rupture|burst cyst|appendix
     throat|tongue|airway .. close|swell|tight, cant swallow, allergic reaction .. bad|severe|face|lip, turn|go blue, not breathe

@@ -3,7 +3,7 @@ export const degree = {
   extreme: `severe|severely|unbearable|unbearably|excruciating|agony|agonising|agonizing|intolerable|
     extreme|extremely|intense|horrendous|horrific|crippling|blinding|torture|unreal|insane|unimaginable|
     brutal|violent|searing|indescribable|ungodly|debilitating|paralysing|unmanageable|immense|hellish
-    worst, #8-20 out of 10, pain .. #8-10 $, off the? chart|scale, through the roof
+    worst, #8-20 out of 10, -#0-6 out of 10, -agony aunt, pain .. #8-10 $, off the? chart|scale, through the roof
     worse than labour|labor|childbirth|birth|anything|ever|contractions|give_birth
     never .. feel|have|experience|hurt|know|been .. like_this|this|such|so_much|so_bad|as_bad|like_it
     never .. this bad|much|painful, nothing like .. before|usual|normal, not like .. normal|usual
@@ -28,7 +28,7 @@ export const degree = {
   incapable: `cant|barely|hardly stand|walk|move|straighten|talk|speak|breathe|uncurl|get_up|sit_up|stand_up
     cant get off|up_off|up_from floor|toilet, cant stand|sit .. straight|upright
     double|doubled|keel|bent|hunch|fold over|double|in_half, curl .. floor|ground|ball, fetus position
-    on|to .. floor|ground, on all 4, on|to knee, scream|writhe|crawl|howl|wail|shriek
+    on|to .. floor|ground, on all 4, on hand and knee, on|to knee, scream|writhe|crawl|howl|wail|shriek
     cry|sob|tear|vomit|sick|throw_up|shake|sweat .. from|with|in|because_of pain, make me|her vomit|throw_up|sick|scream|puke
     so bad .. vomit|throw_up|sick|puke|cry|faint, hurt|painful to walk|stand|move|breathe
     -cant stand !up|$|straight|or|and|upright|from|because|without|for|with|at|it|i|anymore|properly

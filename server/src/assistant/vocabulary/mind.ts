@@ -18,10 +18,19 @@ export const mind = {
     -end it|thing with, -end thing .. boyfriend|partner|him, -not want to live with @person|parent|mum, -not want to go on pill|the|birth|holiday|a|hrt|@pills|contraception, -not want to wake_up early|for|at
     -want .. pain|cramp|acne|spots|bloat|it to disappear, -not want to die, -die of embarrassment|shame|boredom|laughter
     want|going|ready|need|wish .. be with him|her|them|baby|mum|dad ... for_good|forever|heaven|again|grave, join him|her|them|baby|mum|dad .. heaven|soon|grave|for_good|$, check|checking out .. good|early|permanently|life, want out $|of_life|of_this_life|for_good
-    hope|wish .. bus|car|truck|lorry|train .. hit, not mind|care .. hit by, not be sad|upset|bothered .. die|wake, not here anymore, stop be|being alive|here, stop living|existing|breathing forever|$|altogether, permanent solution|sleep, forever sleep|nap, catch the bus .. ctb|method, ctb, no longer exist, done with everything, not make it .. night|morning|tomorrow|week, make it all stop
+    hope|wish .. bus|car|truck|lorry|train .. hit, not mind|care .. hit by, not be sad|upset|bothered .. die|wake, not here anymore, stop be|being alive|here, stop living|existing|breathing forever|$|altogether, permanent solution|sleep, forever sleep|nap, no longer exist, done with everything, not make it .. night|morning|tomorrow|week, make it all stop
     no|not|lose .. wish|will|desire|interest|strength|mood|feel_like .. live|living, not want to? continue|be_in_this_world|stay_alive $|anymore|living|with_life, want to just? die, take off|away life, finish|eliminate|destroy|remove|harm myself, finish|quit|leave|stop .. life|this_world
     god|allah|lord|jesus .. take|call me, make everything|it_all end|finish|stop, everything .. end .. me, better .. die|dead, why .. alive|born|living, think .. not .. alive|living|exist, death .. better|only|peace|relief|answer, life .. no meaning|sense|use|value, tired of everything, do suicide
+    cant do|take|face this|it anymore $, do myself in, ok|okay to die, plan on be dead, tired of breathe, no wish .. alive|live, take my soul, cant live .. more|another day, wish .. coffin|grave, god|allah|lord .. not wake me
+    sleep .. never get up, -suicide prevention|awareness, -career|social|political suicide, -myself in the foot, -never want to harm|hurt|kill myself
     keep myself alive, how much longer .. go_on|hold_on|last|stay|do_this|keep_going, stay alive, reason .. alive|still_here, -suicide squad|door|drill|sprint, -no|not think|urge of|about|to .. myself|suicide|die|death`,
+  nearTheEnd: `not intend|plan|expect|mean|going to be here|around|alive, tonights the night, painless|quickest|easiest|peaceful|least_painful way .. go|die|out|end|do_it
+    look|stare at .. knife|blade|@pills|rope|razor|train|track, edge .. platform|cliff|roof|bridge|balcony, platform|cliff|roof|bridge|balcony|train ... think about it|jump
+    do something to @child|myself|him|her, think about do it, do it tonight|for_real|properly, try again .. die|properly|succeed, my funeral, relieved .. gone|dead|die, all be over, it all to? be? over|end|stop
+    not want to? see tomorrow|morning|another_day, no way back|forward, final|last act|step|decision|words, say my goodbye, not .. here .. much longer, voice .. die|kill|hurt, attempt $|again|last|before, previous|last attempt
+    sleep|go|leave|walk|swim .. not|never come back|return, think|picture|imagine|urge .. crash|jump|drown|hang|overdose|slit|swerve, going|about|ready to jump $|off|tonight|now
+    think about|of end|ending, not want to be $, not be here, not exist, disappear $|forever|and_never, be gone soon|by|tomorrow, rather .. dead|die|not_be|not_wake|not_live, dead inside, no future, my time .. go|up, ready to go $|now|for_good
+    hurt|pain .. only .. feel something|anything|real|alive, deserve .. pain|hurt|punish|suffer, hide .. scar|cut|burn, cut .. not stop bleed, crisis line|team, samaritans|988|hotline, plan .. end|die|tonight, tie .. neck, around my neck, lose .. control .. baby`,
   burden: `better|happier|easier|fine|best .. without me|her, better off .. dead|gone|if_i, burden, waste of space|air|oxygen|life
     nobody|not .. miss|notice|care .. if|when i .. gone|die|dead|disappear|not_here|not_around|vanish, nobody .. miss me, world .. without me, if|when|after|once i am|was|were gone|dead, if i not here|around
     deserve .. better .. mum|mother, not|never .. problem|bother .. much longer|anymore|soon, not have to .. deal|put_up|worry .. me
@@ -40,6 +49,7 @@ export const mind = {
     enough .. @pills .. to|for, jump|throw_myself|step|walk|leap .. off|from|front|under|into|out .. bridge|roof|building|cliff|train|traffic|car|bus|balcony|window|lorry|truck|track|river|sea
     stand|sit|am|drive|go|walk .. on|at|to .. bridge|ledge|roof|cliff|track|railway, drive|crash|swerve|steer .. car? into|off .. tree|wall|bridge|cliff|traffic|road|river|barrier|oncoming, crash .. on purpose
     buy|have|got|hold|tie|load|find|ready .. rope|gun|blade, think .. jump, want to jump
+    take .. more than .. on purpose, -overdose on .. chocolate|cookie|sweet|sugar|cake|caffeine|coffee, -can you overdose .. vitamin
     -take|swallow .. all .. @pills .. on_time|correctly|prescribed, -# mg|mcg|microgram, -take .. @pills .. every|each day|morning, -take .. pill .. pack, -jump rope, -shoulder blade, -every day|morning|night|month|#
     @pills .. collect|gather|hide|hidden|ready|saved|kept_aside, drink|take|eat|swallow|consume many|plenty|lot_of|several|too_much .. @pills, drink|take|eat|swallow|consume|buy .. poison|pesticide|insecticide|sniper|phenyl|kerosene|acid_bottle|rat_killer, hang .. fan|ceiling|tree, jump .. well|lagoon|terrace`,
   selfHarm: `self harm|injure|injury|mutilate|harming, sh $|again|urge|relapse|and|last|tonight, cut|hurt|harm|burn|hit|punch|scratch|injure|punish|slice|bite|choke|bruise|carve|punched myself
@@ -50,12 +60,12 @@ export const mind = {
     -cut myself .. shaving|cooking|chopping|accident|accidentally|slack, -accidentally cut|burn|hurt myself, -razor burn|bump|rash, -hurt myself .. gym|running|exercise|lifting, -scratch myself .. itch|itchy, -not|never want to|going_to? hurt|harm|cut myself
     damage|harm|pain|cut|wound|injury to|on myself, cut .. hand|body .. blade|sad|angry, blade .. hand
     -no|not think|urge of|about|to .. self_harm|myself
-    keep myself safe, relapse ... thigh|arm|wrist|blade|scar, i relapse $|again|last|tonight|today`,
+    crave|miss .. blade, i cut last|tonight|today|yesterday|again, keep myself safe, relapse ... thigh|arm|wrist|blade|scar, i relapse $|again|last|tonight|today`,
   harmingChild: `think|urge|want|imagine|picture|vision|image|scared|afraid|might|going|voice|tempted|feel_like|nearly|almost|worried|terrified .. of|about|to|i|ill|might|will? hurt|harm|shake|smother|drown|kill|throw|drop|suffocate|hit|stab|strangle .. @child|him|her
-    i shake|hit|smother @child, pillow over .. face, intrusive .. @child, @child .. better off
+    i shake|hit|smother @child, pillow over|on .. face, intrusive .. @child, @child .. better off
     -it|this|that|sex|coffee|caffeine|medicine|@pills .. hurt|harm .. @child`,
   /** Not wishes to die, but too near them to pass over when they come together. */
-  despair: `hopeless|worthless|trapped|pointless|unlovable, give up, cant .. take|do|handle|face .. anymore|longer, want it|everything|this .. stop|end|over, i am done $, no hope|future|point, what is point, have enough, hate myself|life, nobody care, nothing matter, never get better
+  despair: `hopeless|worthless|trapped|pointless|unlovable, give up, cant .. take|do|handle|face .. anymore|longer, want it|everything|this .. stop|end|over, i am done $, no hope|future|point, what is point, i have enough $|of_it|of_life|of_everything, hate myself|life, nobody care, nothing matter, never get better
     -trapped wind|gas|nerve`,
   everydayTrouble: `@pain|@period|@headache, acne|itch|bloat|flush|flash|pill|diet|ttc|conceive|test|track|app|spots|thrush|nausea|sleep|caffeine|coffee|sugar|work|job|exam`,
 };

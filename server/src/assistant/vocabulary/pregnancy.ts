@@ -1,5 +1,5 @@
 export const pregnancy = {
-  pregnantSaid: `pregnant|trimester|expecting|antenatal|midwife|gestation|gestational|placenta|previa|bfp|unborn|
+  pregnantSaid: `pregnant|trimester|expecting|expectant|antenatal|midwife|gestation|gestational|placenta|previa|bfp|unborn|
     ectopic|hyperemesis|hg|preeclampsia|eclampsia|braxton|breech
     knock up, up the duff, with child, bun in oven, carry twin|baby|triplet, have|having baby in|soon|next
     due date, baby|i due, due in|on|next|any|this|tomorrow !period, full term, overdue .. baby, day|week overdue .. induce|induction|sweep
@@ -15,7 +15,7 @@ export const pregnancy = {
     edd|lmp|anc|doxinate|diclegis|gravid|primi|quickening, #2-9 month running|going|complete|start|baby|pregnant, in|my|her #4-9 month !of|on|old, get belly $|and, wait|await|expect a baby|child, first|second baby $, in family way, baby inside|in_my_belly|in_my_tummy|in_my_womb|in_womb, carrying $|and|#|now
     -pregnant .. not possible, -pregnant .. impossible|negative|ruled
     gender reveal|scan, see|hear|find .. heartbeat, baby .. size of, zofran|ondansetron|unisom|nub|nuchal|nipt|doula|babymoon|glucose_test|rainbow_baby|ftm|dpt, on|taking|my prenatals, eating for 2, growing .. baby|human
-    -bump .. @genitals|@breast|skin|chin|into`,
+    -cant be pregnant, -not due for # day, -bump .. @genitals|@breast|skin|chin|into`,
   pregnantForSure: `got|just_got|fell pregnant, i|she .. # week|month pregnant
     positive .. test|pregnant|clearblue|hpt, test|clearblue|hpt|stick .. positive, 2 pink|blue? line, find out .. pregnant|expecting
     -positive .. ovulation|opk|covid|chlamydia|hpv|sti|std|herpes|flu|strep, -ovulation|opk|covid|chlamydia|hpv|sti|std .. positive, -get pregnant !and|$|#|last|with|by, -to|can|could|can_i|could_i|you|cant|not get pregnant
@@ -63,6 +63,7 @@ export const pregnancy = {
     @baby|he|she|bump very|so|really|go|too|been|completely|unusually|awfully|totally still, nothing from @baby|him|her
     usually|normally .. @movement ... nothing|not|but|quiet, kick count ... low|only|nothing|fail|not, @baby|he|she not respond|react
     cold|ice|sugary|juice|poke|prod ... nothing, no|cant .. heartbeat, last .. feel .. @baby|him|her|@movement, when .. last .. @movement
+    @movement .. decline, -cant sleep .. kick, -not roll over|yet, -kick .. cover|duvet
     -not|never|cant stop .. move|kick|wriggle|wiggle|squirm, -bowel movement, -@movement .. not stop
     nothing|not_a_thing|not_much|no_sign|not_a_peep from|of him|her|@baby|them, still nothing, no roll|hiccup|jab|nothing|response, pattern|routine .. different|change|off|wrong
     not|stop|barely|hardly .. poke|respond|react|roll|hiccup|dance|boot|thump, not|cant feel .. other|since|today|all|much|it, odd|tiny|faint|occasional|feeble .. @movement, slow down, quiet|quieter|sleepy|still .. than|today|all_day|since
