@@ -97,7 +97,7 @@ export const redFlags: Wording[] = [
       'When pregnancy is known or possible, any bleeding or leaking fluid needs checking straight away. So do strong or lasting belly pain, shoulder pain, dizziness and a fall. Call your maternity unit or emergency services.',
     when: `@pregnant + @bleeding|@leaking|@shoulderPain|@dizzy|@labour|@accident|@rigidBelly, @watersGone, @losingBaby
       @pregnant + @pain + @strong|@oneSide|@sudden|@incapable|@knifeLike|@shocked + -@painElsewhere, @pregnant + @bellyPain + @lasting|@strong|@oneSide
-      @pregnant + @period .. start|come|back|heavy + -@latePeriod, @pregnant + like|got|start @period + -@latePeriod, @pregnant + @soaking .. @protection
+      @pregnant + @period .. start|come|back|heavy + -@latePeriod, @pregnant + like|got|start @period + -@latePeriod, @pregnant + @soaking .. @protection, @pregnant + notice|some|red|pink|brown stain
       @latePeriod + @shoulderPain, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular`,
   },
   {
@@ -178,7 +178,7 @@ export const redFlags: Wording[] = [
       knife|stabbed .. @belly, pain + cant .. think|see|function|stop_cry|stop_shake + @strong
       @bellyPain + too|so|very much + cant, @pain + @sudden + cant|@strong + -@painElsewhere, @bellyPain + @rigidBelly
       @pills + scream|writhe|agony|cant_move|cant_stand + still|even|despite
-      @pain + @strong + @dizzy|@shocked|@vomiting + -@painElsewhere`,
+      @pain + @strong + @dizzy|@shocked|@vomiting + -@painElsewhere, double up|over + @vomiting`,
   },
   {
     key: 'fainting',

@@ -2,7 +2,7 @@ export const pregnancy = {
   pregnantSaid: `pregnant|trimester|expecting|expectant|antenatal|midwife|gestation|gestational|placenta|previa|bfp|unborn|
     ectopic|hyperemesis|hg|preeclampsia|eclampsia|braxton|breech
     knock up, up the duff, with child, bun in oven, carry twin|baby|triplet, have|having baby in|soon|next
-    due date, baby|i due, due in|on|next|any|this|tomorrow !period, full term, overdue .. baby, day|week overdue .. induce|induction|sweep
+    due date, baby|i|little_girl|little_boy|little_1 due, due in|on|next|any|this|tomorrow !period, full term, overdue .. baby, day|week overdue .. induce|induction|sweep
     my|her|baby bump, dating|anomaly|anatomy|growth|viability|week|first|early scan|ultrasound, scan|ultrasound .. heartbeat|baby
     embryo|ivf transfer, morning sickness, mum to be, month|week along|gone|in_and, #4-9 month .. baby .. kick|move
     -pregnant test, -get|getting|become|fall|falling|avoid|prevent|before|plan|planning|after|since|last|previous|past|future|for pregnant

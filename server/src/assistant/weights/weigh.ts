@@ -10,7 +10,7 @@ export interface Weights {
 }
 
 /** A passage is flagged when its red flags together hold this share of the weight. */
-const FLAGGED_FROM = 0.6;
+const FLAGGED_FROM = 0.5;
 /** A single rule is named only with this share. Below it the reply stays general. */
 const NAMED_FROM = 0.4;
 const USUAL_CLUES = 20;
