@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
-import type { Client, TestServer } from './server';
+import { afterAll, expect } from 'vitest';
+import { startTestServer, type Client, type TestServer } from './server';
 
 export const PASSWORD = 'a sample password';
 
@@ -44,11 +44,17 @@ export const refusal = (status: number, code: string) => ({
   body: { code, message: expect.any(String) },
 });
 
-/** The sign-in calls, for a server that `beforeAll` has yet to start. */
-export const authCalls = (server: () => TestServer) => ({
-  login: (email: string, password = PASSWORD) =>
-    server().stranger.post('/auth/login', { email, password }),
-  refresh: (refresh_token: string) => server().stranger.post('/auth/refresh', { refresh_token }),
-  verify: (body: object, device: Client = server().stranger) =>
-    device.post('/auth/magic-link/verify', body),
-});
+/** A server that lasts for the test file, and the sign-in calls to it. */
+export async function startSignInServer() {
+  const server = await startTestServer();
+  afterAll(() => server.close());
+  const { stranger } = server;
+  return {
+    server,
+    login: (email: string, password = PASSWORD) =>
+      stranger.post('/auth/login', { email, password }),
+    refresh: (refresh_token: string) => stranger.post('/auth/refresh', { refresh_token }),
+    verify: (body: object, device: Client = stranger) =>
+      device.post('/auth/magic-link/verify', body),
+  };
+}

@@ -1,26 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   askForLink,
-  authCalls,
   claimsOf,
   newAddress,
   PASSWORD,
   refusal,
   signUp,
-  startTestServer,
+  startSignInServer,
   tablesHolding,
-  type TestServer,
 } from '../../testing';
 import { completeDeletion } from './deletion';
 import { attemptCounts, deletionRequests, emailLinks } from './tables';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-
-const { login, refresh, verify } = authCalls(() => server);
+const { server, login, refresh, verify } = await startSignInServer();
 
 test('the export holds her account and no hash', async () => {
   const her = await signUp(server);

@@ -1,25 +1,20 @@
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   askForLink,
-  authCalls,
   claimsOf,
   lastMailedToken,
   newAddress,
   PASSWORD,
   refusal,
   signUp,
-  startTestServer,
+  startSignInServer,
   tablesHolding,
-  type TestServer,
 } from '../../testing';
 import { emailLinks, signIns } from './tables';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const { server, login, verify } = await startSignInServer();
 
-const { login, verify } = authCalls(() => server);
 const accountOf = async (tokens: { access_token: string }) =>
   (await server.withToken(tokens.access_token).get('/account')).body;
 

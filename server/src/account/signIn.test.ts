@@ -1,26 +1,21 @@
 import { BROWSER_HEADER } from '@marea/core';
 import { eq, sql } from 'drizzle-orm';
 import { createSigner } from 'fast-jwt';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
-  authCalls,
   claimsOf,
   newAddress,
   PASSWORD,
   refusal,
   signUp,
-  startTestServer,
+  startSignInServer,
   tablesHolding,
-  type TestServer,
 } from '../../testing';
 import { onSignInEnded } from './signIns';
 import { accounts, attemptCounts, signIns } from './tables';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const { server, login, refresh } = await startSignInServer();
 
-const { login, refresh } = authCalls(() => server);
 const lastRefreshed = (id: string, ago: string) =>
   server.db
     .update(signIns)
