@@ -186,7 +186,7 @@ export const privacy = {
   sections: [
     {
       title: 'What is stored',
-      body: 'Your email address, name and settings, and what you enter: periods, day logs, questions to the assistant, appointments, messages and care requests. The dates of a period that you delete stay on the server until your account is erased. Your password is kept only as a hash.',
+      body: 'Your email address, name and settings, and what you enter: periods, day logs, questions to the assistant, appointments, messages and care requests. The dates of a period and the name of a tag that you delete stay on the server until your account is erased. Your password is kept only as a hash.',
     },
     {
       title: 'Where',

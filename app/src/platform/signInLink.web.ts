@@ -14,3 +14,6 @@ export function watchSignInLinks(onToken: (token: string) => void): () => void {
   // Every link is to `/app/link`, which the address never stays on, so each loads the page anew.
   return () => {};
 }
+
+/** The token has left the address, so it cannot come again. */
+export function noteSpentLink(): void {}

@@ -5,7 +5,7 @@ import { fetchAccount } from '@api/services/account';
 import { openLink } from '@api/services/auth';
 import { link } from '@i18n/account';
 import type { VerifyLink } from '@marea/core';
-import { watchSignInLinks } from '@platform/signInLink';
+import { noteSpentLink, watchSignInLinks } from '@platform/signInLink';
 import { showToast } from '@store/overlays';
 import { signedInId, useSession } from '@store/session';
 import { useEffect, useState } from 'react';
@@ -40,8 +40,10 @@ function createActions(goTo: LinkFlow['goTo']): Omit<LinkFlow, 'step'> {
       await openLink(input);
     } catch (error) {
       if (codeOf(error) === 'proof_needed') return goTo({ name: 'proof', token: input.token });
+      if (codeOf(error) === 'link_invalid') noteSpentLink(input.token);
       throw error;
     }
+    noteSpentLink(input.token);
     goTo(null);
     if (!before) return announce(link.signedIn);
     return announce(before === signedInId() ? link.confirmed : link.switched);
