@@ -3,6 +3,7 @@ import { ENTER_AS_CALLER, type Identity } from './database';
 
 /** The members of node-postgres's Query that its client calls, which its types leave out. */
 interface ProtocolQuery extends pg.Submittable {
+  name?: string;
   requiresPreparation(): boolean;
   prepare(connection: pg.Connection): void;
   handleDataRow(message: unknown): void;
@@ -10,7 +11,7 @@ interface ProtocolQuery extends pg.Submittable {
 }
 type Done = (error: Error | null, result: pg.QueryResult) => void;
 const Query = pg.Query as unknown as new (
-  config: object,
+  config: object | string,
   values: unknown[],
   done: Done,
 ) => ProtocolQuery;
@@ -28,7 +29,9 @@ class CallerQuery extends Query {
     values: unknown[],
     done: Done,
   ) {
-    super(config, values, done);
+    // An object is copied slowly, so a statement that needs no options goes as its text.
+    super(config.types || 'rowMode' in config ? config : config.text, values, done);
+    this.name = config.name;
   }
 
   override requiresPreparation(): boolean {

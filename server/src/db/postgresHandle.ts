@@ -20,7 +20,7 @@ function statementName(text: string, values: unknown[]): string | undefined {
 
 /** All that Drizzle asks of a client. */
 interface Client {
-  query(config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult>;
+  query(config: pg.QueryConfig | string, values: unknown[]): Promise<pg.QueryResult>;
 }
 
 type Transaction = Parameters<Parameters<Db['transaction']>[0]>[0];
@@ -35,7 +35,7 @@ class PooledClient implements Client {
     private readonly onCheck?: () => void,
   ) {}
 
-  async query(config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> {
+  async query(config: pg.QueryConfig | string, values: unknown[]): Promise<pg.QueryResult> {
     const client = await this.pool.connect();
     try {
       if (!isReadyForCallers(client)) await prepareForCallers(client);
@@ -65,11 +65,14 @@ class PooledClient implements Client {
 
   private send(
     client: pg.PoolClient,
-    config: pg.QueryConfig,
+    config: pg.QueryConfig | string,
     values: unknown[],
     enterAs?: Identity,
   ): Promise<pg.QueryResult> {
-    const named = { ...config, name: statementName(config.text, values) };
+    const named =
+      typeof config === 'string'
+        ? { text: config, name: statementName(config, values) }
+        : { ...config, name: statementName(config.text, values) };
     if (!enterAs) return client.query(named, values);
     this.onCheck?.();
     return queryAsCaller(client, enterAs, named, values);

@@ -63,7 +63,7 @@ function saveFields<Table extends FieldTable>(
       for (const write of inEditOrder) {
         const row = stored.get(write.key);
         const before = merged.get(write.key) ?? {
-          fields: row ?? { ...write.blank, user_id: owner.id },
+          fields: row ?? { user_id: owner.id, ...write.blank },
           times: row?.times ?? {},
           receipts: row?.receipts ?? [],
         };
@@ -87,12 +87,15 @@ export async function saveDays(owner: Owner, items: unknown[]): Promise<WriteRep
     owner,
     dayRecords,
     row => row.date,
-    accepted.map(({ item: { date, deleted, edited_at, series, ...fields }, ...claim }) => ({
-      ...claim,
-      key: date,
-      changes: deleted ? BLANK_DAY : fields,
-      blank: { ...BLANK_DAY, id: randomUUID(), date },
-    })),
+    accepted.map(
+      ({ item: { date, deleted, edited_at, series: _series, ...fields }, at, series }) => ({
+        at,
+        series,
+        key: date,
+        changes: deleted ? BLANK_DAY : fields,
+        blank: { id: randomUUID(), date, ...BLANK_DAY },
+      }),
+    ),
   );
   return { rejected };
 }

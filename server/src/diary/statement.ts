@@ -1,6 +1,10 @@
-import type { Query, SQL } from 'drizzle-orm';
+import { fillPlaceholders, type Query, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
+
+interface Client<Result> {
+  query(text: string, values: unknown[]): Promise<{ rows: Result[] }>;
+}
 
 const dialect = new PgDialect();
 
@@ -12,8 +16,9 @@ export class Statement<Result> {
     this.query = dialect.sqlToQuery(text);
   }
 
+  /** It goes straight to the handle's client, so select only JSON and integers: drivers agree on those. */
   async rows(db: Db, values: Record<string, unknown>): Promise<Result[]> {
-    const prepared = db._.session.prepareQuery(this.query, undefined, undefined, false);
-    return ((await prepared.execute(values)) as { rows: Result[] }).rows;
+    const { client } = db._.session as unknown as { client: Client<Result> };
+    return (await client.query(this.query.sql, fillPlaceholders(this.query.params, values))).rows;
   }
 }
