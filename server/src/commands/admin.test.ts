@@ -40,10 +40,15 @@ test('promotes an unconfirmed account only for someone who knows its password', 
   expect(await roleOf(registrant)).toBe('admin');
 });
 
-test('refuses a professional, and an account that is being deleted', async () => {
-  const [professional, leaving] = [await server.professional(), await server.member()];
+test('promotes a professional', async () => {
+  const professional = await server.professional();
+  await makeAdmin(server.db, professional.email);
+  expect(await roleOf(professional)).toBe('admin');
+});
+
+test('refuses an account that is being deleted', async () => {
+  const leaving = await server.member();
   await leaving.post('/account/deletion');
-  await expect(makeAdmin(server.db, professional.email)).rejects.toThrow('is a professional');
   await expect(makeAdmin(server.db, leaving.email)).rejects.toThrow('is being deleted');
 });
 

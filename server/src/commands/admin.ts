@@ -11,8 +11,6 @@ import { passwordFrom, randomPassword } from './password';
 
 async function obstacleToPromoting(account: AccountRow, password?: string): Promise<string | null> {
   if (account.closed_at) return 'is being deleted. Use another address.';
-  if (account.role === 'professional')
-    return 'is a professional, who would lose their console. Use another address.';
   if (account.email_confirmed) return null;
   if (password && account.password_hash && (await isPasswordOf(account.password_hash, password)))
     return null;

@@ -134,11 +134,16 @@ test.each([
   });
 });
 
-test('the demo’s badge is labelled as a sample', async () => {
+test('the demo’s badge is labelled as a sample, and stays off after an edit', async () => {
   const sample = await approvedProfessional(server);
   await addSampleValidation(server.db, sample.professionalId);
   const marked = (await items(member, '/articles')).filter(
     item => item.validated_by === sample.professionalId,
   );
   expect(marked).toMatchObject([{ title: expect.stringContaining('sample badge') }]);
+
+  const url = `/articles/${marked[0].id}`;
+  const edited = await admin.put(url, { ...SAMPLE_TEXT, version: marked[0].version });
+  await addSampleValidation(server.db, sample.professionalId);
+  expect((await member.get(url)).body).toEqual({ ...edited.body, validated_by: null });
 });

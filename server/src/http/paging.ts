@@ -6,6 +6,9 @@ import { ApiError } from '../errors';
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(2_000).optional() });
 
+/** PostgreSQL has no year 0, and no zone 16 hours or more from UTC. */
+const storedTimeSchema = timestampSchema.refine(time => !/^0000|[+-](1[6-9]|2\d):\d\d$/.test(time));
+
 export interface Paging {
   /** Select it as `position`. */
   position: SQL<string>;
@@ -23,7 +26,7 @@ export function pagingBy(
   direction: 'asc' | 'desc',
   size: number = 30,
 ): Paging {
-  const value = column.getSQLType() === 'text' ? textSchema('A cursor', 1_000) : timestampSchema;
+  const value = column.getSQLType() === 'text' ? textSchema('A cursor', 1_000) : storedTimeSchema;
   const positionSchema = z.tuple([value, idSchema]);
   const comparison = sql.raw(direction === 'asc' ? '>' : '<');
 

@@ -19,10 +19,13 @@ testAccess('requests', {
     },
   },
   'GET /care-requests': { expect: { ...signedIn(), owner: 200 }, arrange: hers },
-  'GET /professional/care-requests': { expect: only('professional'), arrange: hers },
+  'GET /professional/care-requests': {
+    expect: { ...only('professional'), admin: 200 },
+    arrange: hers,
+  },
   'GET /admin/care-requests': { expect: only('admin'), arrange: hers, mayRead: ['admin'] },
   'PATCH /care-requests/{id}': {
-    expect: { ...only('professional', 404), owner: 403 },
+    expect: { ...only('professional', 404), admin: 404, owner: 403 },
     async arrange(owner, server) {
       const { request, secret } = await hers(owner, server);
       const read = async () =>

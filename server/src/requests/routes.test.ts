@@ -168,3 +168,27 @@ test('pages through her requests, newest first', async () => {
   const rest = await own(her, `?cursor=${first.cursor}`);
   expect([...first.items, ...rest].map(request => request.id)).toEqual(ids.reverse());
 });
+
+test('an admin who is also a professional handles the requests assigned to her, and no others', async () => {
+  const both = await approvedProfessional(server, {}, await server.admin());
+  const other = await approvedProfessional(server);
+  const asker = await server.member();
+  const hers = await addCareRequest(server, asker, both.professionalId);
+  const theirs = await addCareRequest(server, asker, other.professionalId);
+
+  expect((await both.get('/professional/care-requests')).body.items).toMatchObject([
+    { id: hers.id },
+  ]);
+  const accept = (id: string) => both.patch(`/care-requests/${id}`, { status: 'in_progress' });
+  expect((await accept(hers.id)).body.status).toBe('in_progress');
+  expect((await accept(theirs.id)).status).toBe(404);
+});
+
+test.each(['0000-01-01T00:00:00Z', '2030-01-01T10:00:00+23:00'])(
+  'refuses a cursor at %s',
+  async time => {
+    const cursor = Buffer.from(JSON.stringify([time, randomUUID()])).toString('base64url');
+    const reply = await (await server.member()).get(`/care-requests?cursor=${cursor}`);
+    expect(reply.body.message).toBe('That cursor did not come from this list.');
+  },
+);

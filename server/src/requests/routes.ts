@@ -79,7 +79,7 @@ export const routes: Routes = async app => {
   app.get(
     '/professional/care-requests',
     {
-      config: { access: ['professional'] },
+      config: { access: ['professional', 'admin'] },
       schema: {
         summary: 'List the care requests assigned to you',
         querystring: staffQuery,
@@ -92,7 +92,7 @@ export const routes: Routes = async app => {
   app.patch(
     '/care-requests/:id',
     {
-      config: { access: ['professional'] },
+      config: { access: ['professional', 'admin'] },
       schema: {
         summary: 'Accept or close a care request',
         params,
