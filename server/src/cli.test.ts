@@ -65,6 +65,13 @@ test('makes an admin who can sign in with the printed password, but not while a 
   });
 });
 
+test('suggests the command that was mistyped', async () => {
+  expect(await runCli({ DATA_DIR }, 'bakup', 'file').ended).toEqual({
+    code: 1,
+    output: expect.stringContaining('Did you mean backup?'),
+  });
+});
+
 test('names a busy port', async () => {
   const other = createServer().listen(0, '127.0.0.1');
   await once(other, 'listening');

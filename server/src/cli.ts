@@ -21,8 +21,8 @@ const program = new Command('marea')
   .showHelpAfterError();
 
 program
-  .command('serve', { isDefault: true })
-  .description('serve the API and the browser app')
+  .command('serve')
+  .description('serve the API and the browser app (the default)')
   .action(async () => void (await serve(readSettings(process.env))));
 
 program
@@ -49,7 +49,9 @@ program
   .action((file: string) => restore(file, readSettings(process.env)));
 
 try {
-  await program.parseAsync();
+  // Commander's own default would take a mistyped command for an argument of `serve`.
+  const args = process.argv.slice(2);
+  await program.parseAsync(args.length > 0 ? args : ['serve'], { from: 'user' });
 } catch (error) {
   // A query's error quotes its parameters; any other is the operator's to read.
   const isQueryError = error instanceof Error && 'params' in error;

@@ -34,6 +34,8 @@ const settingsSchema = z.object({
   // Outside the checkout, so that cleaning or replacing the code never touches the data.
   DATA_DIR: z
     .string()
+    // Only a shell expands it. Taken as it is, it would name a new folder wherever one stands.
+    .refine(path => !path.startsWith('~'), 'must be written out in full, with no ~')
     .transform(path => resolve(path))
     .default(() => join(homedir(), '.marea')),
   DATABASE_URL: z
@@ -58,9 +60,13 @@ const settingsSchema = z.object({
   REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(1200),
   SIGN_INS_PER_MINUTE: wholeNumber(1, 1e9).default(120),
   LOG_LEVEL: z
-    .enum(
-      ['silent', 'error', 'warn', 'info', 'debug'],
-      'must be silent, error, warn, info or debug',
+    .string()
+    .toLowerCase()
+    .pipe(
+      z.enum(
+        ['silent', 'error', 'warn', 'info', 'debug'],
+        'must be silent, error, warn, info or debug',
+      ),
     )
     .default('warn'),
 });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -13,6 +13,7 @@ import { lockFolder } from '../db/folderLock';
 import { startServer, type Server } from '../server';
 import type { Settings } from '../settings';
 import { dump } from './dump';
+import { withCopy } from './live';
 import { restoreBackup } from './restore';
 import { writeBackup } from './write';
 
@@ -108,6 +109,24 @@ describe.each(KINDS)('a running server on the %s database', kind => {
     await expect(broken).rejects.toThrow('Disk full');
     expect((await fetch(`${server.url}/health`)).status).toBe(200);
     expect(await writeBackup(settings, newPath())).toBeGreaterThan(2500);
+  });
+
+  test.runIf(kind === 'embedded')('serves while a backup reads, and keeps no copy', async () => {
+    const copy = join(settings.DATA_DIR, 'backup-copy', 'database');
+    const names = async (from: Db) => (await from.execute(sql`select name from tags`)).rows;
+    const before = await names(db);
+    await withCopy(settings.DATA_DIR, async copied => {
+      await db.execute(sql`update tags set name = 'After the copy'`);
+      await server.services.database.vacuum();
+      await expect(writeBackup(settings, newPath())).rejects.toThrow('Another backup');
+      expect(await names(copied)).toEqual(before);
+    });
+    expect(existsSync(copy)).toBe(false);
+
+    // What a killed backup leaves.
+    mkdirSync(copy);
+    await server.services.database.vacuum();
+    expect(existsSync(copy)).toBe(false);
   });
 
   test.runIf(kind === 'PostgreSQL')('fails sooner than let a policy hide rows', async () => {

@@ -5,16 +5,16 @@ import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { syncPath } from '../dataFolder';
-import { embeddedFolder, withEmbedded } from '../db/open';
+import { hasEmbedded, withEmbedded } from '../db/open';
 import { FolderLockedError } from '../db/folderLock';
 import { withPostgres } from '../db/postgres';
 import { SetupError } from '../errors';
 import type { Settings } from '../settings';
 import { dump } from './dump';
-import { askHolder, holderFailed } from './live';
-import { BadBackupError, checkBackup } from './read';
+import { withCopy } from './live';
+import { checkBackup } from './read';
 
-type Text = AsyncIterable<string | Buffer>;
+type Text = AsyncIterable<string>;
 
 const exists = (file: string): SetupError =>
   new SetupError(`${file} already exists, and a backup never replaces a file. Choose a new name.`);
@@ -31,18 +31,15 @@ async function fillDraft(
   write: (text: Text) => Promise<void>,
 ): Promise<number> {
   if (DATABASE_URL) await withPostgres(DATABASE_URL, db => dump(db, write));
-  else if (!existsSync(embeddedFolder(DATA_DIR)))
+  else if (!hasEmbedded(DATA_DIR))
     throw new SetupError(`There is no database in ${DATA_DIR}. Check DATA_DIR or DATABASE_URL.`);
   else
     await withEmbedded(DATA_DIR, db => dump(db, write)).catch(async error => {
       if (!(error instanceof FolderLockedError)) throw error;
-      await write(askHolder(DATA_DIR));
+      await withCopy(DATA_DIR, db => dump(db, write));
     });
 
-  const { rows } = await checkBackup(draft).catch(error => {
-    throw error instanceof BadBackupError && !DATABASE_URL ? holderFailed(DATA_DIR) : error;
-  });
-  return rows;
+  return (await checkBackup(draft)).rows;
 }
 
 /** Gives the number of rows. The file appears whole and on disk, or not at all. */
@@ -56,7 +53,7 @@ export async function writeBackup(settings: Settings, file: string): Promise<num
   await create(draft);
   process.once('exit', discard);
   try {
-    // The lightest compression, since the embedded database serves nobody else meanwhile.
+    // The lightest compression, since a stopped server waits for this to end.
     const rows = await fillDraft(settings, draft, text =>
       pipeline(text, createGzip({ level: 1 }), createWriteStream(draft, { flush: true })).catch(
         error => explain(file, error),

@@ -39,9 +39,9 @@ export async function callHolder(folder: string): Promise<Socket> {
  * which the system keeps for as long as it lives, even suspended, and not a moment longer.
  * A lock that goes stale with time could promise neither, so one only guards the takeover.
  */
-export async function lockFolder(
+async function takeLock(
   folder: string,
-  onCall: (socket: Socket) => void = socket => socket.destroy(),
+  onCall: (socket: Socket) => void,
 ): Promise<() => Promise<void>> {
   const path = socketPath(await realpath(folder));
   const endTakeover = await lockfile.lock(folder, {
@@ -63,4 +63,17 @@ export async function lockFolder(
   } finally {
     await endTakeover();
   }
+}
+
+export function lockFolder(
+  folder: string,
+  onCall: (socket: Socket) => void = socket => socket.destroy(),
+): Promise<() => Promise<void>> {
+  return takeLock(folder, onCall).catch((error: NodeJS.ErrnoException) => {
+    if (!error.syscall) throw error;
+    throw new SetupError(
+      `Cannot write in the data folder ${folder} (${error.code}). ` +
+        'Check that its disk is local, has room and is not read-only.',
+    );
+  });
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { PgDialect, type PgSession } from 'drizzle-orm/pg-core';
+import { SetupError } from '../errors';
 import { MIGRATIONS_DIR } from '../paths';
 import type { Db } from './database';
 
@@ -22,7 +23,13 @@ export async function appliedMigrations(db: Db): Promise<number[]> {
 }
 
 /** Applies, in one transaction, what is missing of the first `count` migrations, or of them all. */
-export function migrate(db: Db, count?: number): Promise<void> {
+export async function migrate(db: Db, count?: number): Promise<void> {
+  const latest = knownMigrations().at(-1)!;
+  if ((await appliedMigrations(db)).some(made => made > latest))
+    throw new SetupError(
+      'A newer release of Marea has changed this database. Install that release again, or ' +
+        'restore a backup from before the upgrade into a new database.',
+    );
   const migrations = readMigrationFiles(config).slice(0, count);
   return new PgDialect().migrate(migrations, db._.session as unknown as PgSession, config);
 }

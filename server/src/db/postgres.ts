@@ -14,9 +14,20 @@ const configOf = (url: string): pg.ClientConfig => ({
   options: '-c timezone=UTC -c datestyle=ISO',
 });
 
+function clientFor(url: string): pg.Client {
+  try {
+    return new pg.Client(configOf(url));
+  } catch (error) {
+    throw new SetupError(
+      `Cannot use DATABASE_URL (${(error as Error).message}). ` +
+        'In a password, write # as %23, / as %2F and ? as %3F.',
+    );
+  }
+}
+
 /** One connection as the database's owner, to the database as it is. */
 export async function withPostgres<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
-  const client = new pg.Client(configOf(url));
+  const client = clientFor(url);
   client.on('error', () => {});
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
