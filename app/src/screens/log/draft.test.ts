@@ -41,3 +41,15 @@ it('keeps typed text and her tags, and yields to a mood saved since', () => {
   const since = { ...BLANK_DAY, mood: 4, mood_tags: ['calm'], flow: 'light' };
   expect(applyDraft(since, draft)).toEqual({ ...since, mood_tags: ['calm', 'sad'], note: 'typed' });
 });
+
+it.each([
+  ['', 'Head', 'From the laptop', 'From the laptop\n\nHead'],
+  ['Morning.', 'Morning. Evening.', 'Morning. Noon.', 'Morning. Noon.\n\nEvening.'],
+  ['Morning.', '', 'Morning. Noon.', 'Morning. Noon.'],
+  ['Morning.', 'Morning. Evening.', '', 'Morning. Evening.'],
+])('keeps a note saved since the draft: %j, typed %j, saved %j', (was, typed, since, joined) => {
+  const draft = draftOf({ ...BLANK_DAY, note: was }, { ...BLANK_DAY, note: typed });
+  const form = applyDraft({ ...BLANK_DAY, note: since }, draft);
+  expect(form.note).toBe(joined);
+  expect(applyDraft(form, draft).note).toBe(joined);
+});

@@ -14,9 +14,16 @@ function replay(saved: string[], was: string[], now: string[]): string[] {
   return [...kept, ...now.filter(item => !was.includes(item) && !kept.includes(item))];
 }
 
+/** What she typed over `was`, following whatever the note has become since. */
+function joinNotes(saved: string, was: string, now: string): string {
+  if (saved === was || now.includes(saved)) return now;
+  const typed = (now.startsWith(was) ? now.slice(was.length) : now).trim();
+  return saved.endsWith(typed) ? saved : `${saved}\n\n${typed}`;
+}
+
 /**
  * The day as the form shows it. The saved day may have changed under the draft, on Home or on
- * another device: a newer mood or flow wins, lists are joined, and typed text always stays.
+ * another device: a newer mood or flow wins, and lists and notes are joined.
  */
 export function applyDraft(saved: DayFields, draft: Draft | undefined): DayFields {
   const was = { ...saved, ...draft?.was };
@@ -26,7 +33,7 @@ export function applyDraft(saved: DayFields, draft: Draft | undefined): DayField
     flow: saved.flow === was.flow ? now.flow : saved.flow,
     mood_tags: replay(saved.mood_tags, was.mood_tags, now.mood_tags),
     symptoms: replay(saved.symptoms, was.symptoms, now.symptoms),
-    note: now.note,
+    note: joinNotes(saved.note, was.note, now.note),
   };
 }
 
