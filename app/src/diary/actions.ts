@@ -56,7 +56,10 @@ export interface DiaryActions {
   resolveRejectedPeriod(id: string, choice: 'keep' | 'discard'): Promise<void>;
   saveTags(changes: readonly TagChange[]): Promise<Undoable>;
   saveProfile(changes: Changes<ProfileFields>): Promise<Undoable>;
-  /** Drafts and preferences are JSON, and stay on this device. `undefined` removes one. */
+  /**
+   * Drafts and preferences are JSON, and stay on this device. `undefined` removes one, and a
+   * function gets the new value from the stored one.
+   */
   saveDraft(name: string, value: unknown): Promise<void>;
   savePreference(name: string, value: unknown): Promise<void>;
 }
@@ -166,8 +169,9 @@ export function createActions(
   const saveLocal = (document: string) => (name: string, value: unknown) =>
     store.transact([document], async ({ open }) => {
       const values = await open<unknown>(document);
-      if (value === undefined) values.delete(name);
-      else values.set(name, value);
+      const next = typeof value === 'function' ? value(values.get(name)) : value;
+      if (next === undefined) values.delete(name);
+      else values.set(name, next);
     });
 
   return {

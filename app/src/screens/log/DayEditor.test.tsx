@@ -68,3 +68,26 @@ it('takes no log for a future day', async () => {
   expect(screen.getByText('This day hasn’t come yet')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
+
+const undo = () => act(() => useOverlays.getState().toast.undo());
+
+it.each(['Save', 'Delete this day', 'Discard'])(
+  'gives typed text back when %s is undone',
+  async action => {
+    const { saved } = await open({ days: [{ date: DATE, mood: 3 }] });
+    await type('Twenty minutes of writing');
+    await press(action);
+    await undo();
+    expect(saved.days()).toMatchObject([{ mood: 3, note: '' }]);
+    expect(screen.getByLabelText('Note').props.value).toBe('Twenty minutes of writing');
+  },
+);
+
+it('leaves a draft typed since alone when Discard is undone', async () => {
+  await open();
+  await type('First try');
+  await press('Discard');
+  await type('Second try');
+  await undo();
+  expect(screen.getByLabelText('Note').props.value).toBe('Second try');
+});

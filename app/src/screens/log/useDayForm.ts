@@ -6,8 +6,10 @@ import { applyDraft, type Draft, draftOf } from './draft';
 
 type Drafts = Record<CalendarDate, Draft | undefined>;
 
-export function useDayDrafts(): [Drafts | undefined, (drafts: Drafts) => Promise<void>] {
-  return useDraft<Drafts>('day-logs');
+const DRAFTS_NAME = 'day-logs';
+
+export function useDayDrafts(): Drafts | undefined {
+  return useDraft<Drafts>(DRAFTS_NAME)[0];
 }
 
 export interface DayForm extends Loading {
@@ -24,7 +26,7 @@ export interface DayForm extends Loading {
 export function useDayForm(date: CalendarDate): DayForm {
   const diary = useDiary();
   const { day, ...loading } = useDay(date);
-  const [drafts, saveDrafts] = useDayDrafts();
+  const drafts = useDayDrafts();
   // Typing cannot wait for the disk, and must outlast a failed write.
   const [unwritten, setUnwritten] = useState<{ draft: Draft | undefined }>();
 
@@ -32,19 +34,31 @@ export function useDayForm(date: CalendarDate): DayForm {
   const values = applyDraft(saved, unwritten ? unwritten.draft : drafts?.[date]);
   const draft = draftOf(saved, values);
 
+  /** Starts from the disk: an Undo can run long after this render, with other days changed. */
+  const store = (next: (held: Draft | undefined) => Draft | undefined): Promise<void> =>
+    diary.saveDraft(DRAFTS_NAME, ({ [date]: held, ...others }: Drafts = {}) => {
+      const kept = next(held);
+      return kept ? { ...others, [date]: kept } : others;
+    });
+  const restore = (): Promise<void> => store(held => held ?? draft);
+
   async function keep(next: Draft | undefined): Promise<void> {
     const write = { draft: next };
     setUnwritten(write);
-    const { [date]: _, ...others } = drafts ?? {};
-    await saveDrafts(next ? { ...others, [date]: next } : others);
+    await store(() => next);
     setUnwritten(latest => (latest === write ? undefined : latest));
   }
 
-  /** Drops the draft only once the action is on disk. */
+  /** Drops the draft only once the action is on disk. Undo gives typed text back as a draft. */
   async function finish(action: Promise<Undoable>): Promise<Undoable> {
     const done = await action;
     await keep(undefined);
-    return done;
+    return {
+      async undo() {
+        await done.undo();
+        if (draft?.now.note) await restore();
+      },
+    };
   }
 
   return {
@@ -55,6 +69,6 @@ export function useDayForm(date: CalendarDate): DayForm {
     change: fields => void keep(draftOf(saved, { ...values, ...fields })).catch(showFailure),
     save: () => finish(diary.saveDay(date, current => applyDraft(current, draft))),
     remove: () => finish(diary.deleteDay(date)),
-    discard: () => finish(Promise.resolve({ undo: () => keep(draft) })),
+    discard: () => finish(Promise.resolve({ undo: restore })),
   };
 }

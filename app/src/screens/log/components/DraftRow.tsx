@@ -15,7 +15,7 @@ interface DraftRowProps {
 
 /** The way back to each log that she left unsaved. */
 export function DraftRow({ except, onOpen }: DraftRowProps): ReactElement {
-  const [drafts = {}] = useDayDrafts();
+  const drafts = useDayDrafts() ?? {};
   return (
     <>
       {Object.entries(drafts).map(
