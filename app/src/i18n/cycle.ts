@@ -107,6 +107,7 @@ export const estimates = {
 
 export const periods = {
   startedToday: 'Started today',
+  extendToToday: 'Extend to today',
   endedToday: 'Ended today',
   ask: 'Log your period',
   since: (date: string): string => `Your period started on ${date}`,

@@ -86,3 +86,12 @@ test('the chart of cycle lengths draws, and has its values in words', async () =
   expect(screen.getByText('Average of 2 counted cycles')).toBeTruthy();
   expect(screen.getByText('Log the last day of a period to see this')).toBeTruthy();
 });
+
+test('extends a period that has just ended, and does not start a second', async () => {
+  const { saved } = await open(<EstimatesCard />, {
+    periods: [{ start_date: '2026-05-15', end_date: '2026-05-19' }],
+  });
+  expect(screen.queryByRole('button', { name: 'Started today' })).toBeNull();
+  await press('Extend to today');
+  expect(saved.periods()).toMatchObject([{ start_date: '2026-05-15', end_date: '2026-05-20' }]);
+});

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CycleOutlook, Period } from '@marea/core';
+import { type CycleOutlook, offerForFlow, type Period } from '@marea/core';
 import { Button, IconButton, Row, Stack, Text } from '@components/ui';
 import { useQuickPeriodSave } from '@hooks/cycle';
-import { dateWords, periods } from '@i18n/cycle';
+import { dateWords, flowOffer, periods } from '@i18n/cycle';
 import { space } from '@theme/index';
 
 function prompt({ current, awaitingEnd, today }: CycleOutlook): string {
   if (awaitingEnd?.end_date) return periods.assumed(dateWords(awaitingEnd.end_date, today));
   if (awaitingEnd) return periods.since(dateWords(awaitingEnd.start_date, today));
-  return current ? periods.lastDay : periods.ask;
+  if (!current) return periods.ask;
+  // After a flight west, its dates can lie on her tomorrow.
+  return current.end_date === today
+    ? periods.lastDay
+    : periods.since(dateWords(current.start_date, today));
 }
 
 /** One tap starts or ends a period today. The two sit apart, so a double tap cannot do both. */
@@ -19,6 +23,9 @@ export function PeriodButtons({ outlook }: { outlook: CycleOutlook<Period> }): R
   const save = useQuickPeriodSave();
   const { current, awaitingEnd, today } = outlook;
   const recent = current ?? awaitingEnd;
+  // Bleeding just after a period belongs to it, and a second start would move every estimate.
+  const offer = recent ? null : offerForFlow(today, 'light', outlook);
+  const resumed = offer?.kind === 'extend' ? { ...offer.period, ...offer.dates } : null;
 
   return (
     <Stack gap="sm">
@@ -37,7 +44,16 @@ export function PeriodButtons({ outlook }: { outlook: CycleOutlook<Period> }): R
         )}
       </Row>
       <Row wrap>
-        {!recent && (
+        {resumed && (
+          <Button
+            fill
+            variant="secondary"
+            icon="period"
+            label={periods.extendToToday}
+            onPress={() => save(resumed, flowOffer.extended)}
+          />
+        )}
+        {!recent && !resumed && (
           <Button
             fill
             icon="period"
