@@ -35,8 +35,14 @@ export function CalendarScreen(): ReactElement {
           <Card title={calendar.estimates}>
             {outlook.status.kind === 'empty' && <Text color="quiet">{headline.empty}</Text>}
             {outlook.status.kind === 'paused' && <Text color="quiet">{estimates.paused}</Text>}
-            <EstimateRows outlook={outlook} />
-            {outlook.estimate && <ExplainLink />}
+            {outlook.status.kind === 'lapsed' ? (
+              <Text color="quiet">{estimates.lapsed}</Text>
+            ) : (
+              <>
+                <EstimateRows outlook={outlook} />
+                {outlook.estimate && <ExplainLink />}
+              </>
+            )}
           </Card>
         </>
       )}

@@ -95,3 +95,9 @@ test('extends a period that has just ended, and does not start a second', async 
   await press('Extend to today');
   expect(saved.periods()).toMatchObject([{ start_date: '2026-05-15', end_date: '2026-05-20' }]);
 });
+
+test('shows no old estimate on the Calendar once no period has been logged for months', async () => {
+  await open(<CalendarScreen />, { periods: [{ start_date: '2025-03-01', end_date: null }] });
+  expect(screen.getByText(/^Add your latest period/)).toBeTruthy();
+  expect(screen.queryByText(/· estimate/)).toBeNull();
+});
