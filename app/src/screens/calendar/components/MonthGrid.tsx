@@ -18,7 +18,8 @@ interface MonthGridProps {
   onPress: (date: CalendarDate) => void;
 }
 
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+/** With no gap between weeks, a mood's face sits as near the date below it as its own. */
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: space.xs };
 
 function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
   const names = [...calendar.weekdays.slice(firstDay), ...calendar.weekdays.slice(0, firstDay)];
