@@ -6,12 +6,13 @@ export function tidyText(text: string): string {
     .trim();
 }
 
-/** For searching: ignores letter case, spacing and accents. */
+/** For searching: ignores letter case, spacing, accents and the shape of an apostrophe. */
 export function searchForm(text: string): string {
   return tidyText(
     text
       .toLowerCase()
       .normalize('NFKD')
+      .replace(/[\u2018\u2019]/g, "'")
       .replace(/[\u0300-\u036f]/g, ''),
   );
 }
