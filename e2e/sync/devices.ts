@@ -16,10 +16,11 @@ export function directTransport(client: Client): DiaryTransport {
   };
 }
 
-/** The app's own engine, over memory. */
-export async function openDevice(ports: Partial<DiaryPorts>): Promise<Diary> {
+/** The app's own engine, over memory. It has had its first pull, unless it is `fresh`. */
+export async function openDevice(ports: Partial<DiaryPorts>, fresh = false): Promise<Diary> {
   const diary = createDiary('account', memoryPorts(ports));
   await diary.store.open();
+  if (!fresh) await diary.sync.markComplete();
   return diary;
 }
 

@@ -2,6 +2,7 @@ import { DIARY_STREAMS, UNKNOWN_CURSOR, type DiaryStream, type Refusal } from '@
 import { createStore } from 'zustand/vanilla';
 import { accountPrefix } from './documents';
 import { refusalOf } from './errors';
+import { joinUnseen } from './firstPull';
 import {
   collectOutgoing,
   inBatches,
@@ -69,12 +70,20 @@ export class DiarySync {
   private async visit(scope: SyncScope): Promise<Refusal | null> {
     let stillRefused: Refusal | undefined;
     for (const stream of DIARY_STREAMS) {
+      const first =
+        stream === 'day-logs' && scope === 'all' && !this.store.state.getState().meta.complete;
+      if (first) await this.fetchBeforeFirstPush();
       const sent = await this.push(stream);
-      if (scope === 'all' || sent.length > 0) await this.pull(stream, sent);
+      if ((scope === 'all' && !first) || sent.length > 0) await this.pull(stream, sent);
       if (stream !== 'periods') stillRefused ??= sent.find(write => write.refusal)?.refusal;
     }
-    if (scope === 'all') await this.markComplete();
     return stillRefused ?? null;
+  }
+
+  /** Days are the last route, so once they are here the diary is complete. */
+  private async fetchBeforeFirstPush(): Promise<void> {
+    await this.pull('day-logs', [], true);
+    await this.markComplete();
   }
 
   markComplete(): Promise<void> {
@@ -99,7 +108,7 @@ export class DiarySync {
     return outgoing;
   }
 
-  private async pull(stream: DiaryStream, sent: Outgoing[]): Promise<void> {
+  private async pull(stream: DiaryStream, sent: Outgoing[], first: boolean = false): Promise<void> {
     const { documentOf, receive } = STREAMS[stream];
     for (let received = 0, more = true; more;) {
       const cursor = this.store.state.getState().meta.cursors[stream];
@@ -108,7 +117,13 @@ export class DiarySync {
       const settled = more ? [] : sent;
       const touched = [...page.items.map(documentOf), ...settled.map(write => write.document)];
       await this.store.transact([...new Set(touched)], async ({ meta, open }) => {
-        for (const record of page.items) receive(await open(documentOf(record)), record);
+        for (const record of page.items) {
+          const entries = await open(documentOf(record));
+          const date = record.date as string;
+          const early = first ? entries.get(date) : undefined;
+          receive(entries, record);
+          if (early) entries.set(date, joinUnseen(entries.get(date)!, early.synced));
+        }
         for (const write of settled) settle(await open(write.document), stream, write);
         meta.cursors[stream] = page.cursor;
       });
