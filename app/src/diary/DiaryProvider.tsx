@@ -7,7 +7,7 @@ import { DiaryContext } from './context';
 import { keepInSync, openDiary } from './device';
 import type { Diary } from './diary';
 
-export { markNewAccount, syncNow, wipeDiary } from './device';
+export { syncNow } from './device';
 
 interface DiaryProviderProps {
   accountId: string;

@@ -70,7 +70,7 @@ export async function syncNow(): Promise<boolean> {
 }
 
 /** Removes the account's diary from the device. Nothing in flight, in any tab, writes after it. */
-export function wipeDiary(accountId: string): Promise<void> {
+function wipeDiary(accountId: string): Promise<void> {
   if (running?.accountId === accountId) running.scheduler.stop();
   return wipeStore(accountId, { storage, tabs });
 }

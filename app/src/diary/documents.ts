@@ -34,7 +34,7 @@ export function monthDocument(date: CalendarDate): string {
   return `day-logs/${monthOf(date)}`;
 }
 
-export function streamOf(document: string): string {
+function streamOf(document: string): string {
   return document.split('/', 1)[0] ?? document;
 }
 

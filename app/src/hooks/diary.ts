@@ -19,7 +19,7 @@ import type { SyncState } from '@diary/sync';
 import type { RejectedPeriod } from '@diary/views';
 import { useToday } from './useToday';
 
-export type { DiaryActions, TagChange, Undoable } from '@diary/actions';
+export type { DiaryActions, Undoable } from '@diary/actions';
 export type { RejectedPeriod } from '@diary/views';
 
 function useOpenDiary(): Diary {
