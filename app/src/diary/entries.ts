@@ -15,6 +15,8 @@ export interface Entry {
   identity: WireRecord;
   synced: Record<string, Stamped>;
   pending?: Record<string, PendingEdit>;
+  /** The server's copy had arrived, before a restore cut the first pull short. */
+  seen?: true;
   /** Periods only: other ids of this period. */
   aliases?: string[];
   /** Periods only: an edit that the server refused, kept until she decides. */

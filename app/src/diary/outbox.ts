@@ -1,6 +1,7 @@
 import { LIMITS, type DiaryStream, type Refusal } from '@marea/core';
 import { documentsOf, type Meta } from './documents';
 import { withPending, type Entries, type PendingEdit } from './entries';
+import { isUnseen } from './firstPull';
 import { firstId } from './periodEntries';
 import type { WireRecord } from './ports';
 import type { Transaction } from './store';
@@ -91,7 +92,8 @@ export async function requeueAll({ meta, open }: Transaction, series: string): P
       for (const [field, held] of Object.entries(entry.synced)) {
         pending[field] ??= { ...held, series };
       }
-      entries.set(key, withPending({ ...entry, synced: {}, aliases: undefined }, pending));
+      const seen = meta.complete || isUnseen(entry) ? undefined : true;
+      entries.set(key, withPending({ ...entry, synced: {}, aliases: undefined, seen }, pending));
     }
   }
 }

@@ -1,8 +1,9 @@
 import { DIARY_STREAMS, UNKNOWN_CURSOR, type DiaryStream, type Refusal } from '@marea/core';
 import { createStore } from 'zustand/vanilla';
+import { diaryText } from '../i18n/diary';
 import { accountPrefix } from './documents';
 import { refusalOf } from './errors';
-import { joinUnseen } from './firstPull';
+import { isUnseen, joinUnseen } from './firstPull';
 import {
   collectOutgoing,
   inBatches,
@@ -25,6 +26,13 @@ export interface SyncState {
 
 /** `pending` visits only the routes that have something to send. */
 export type SyncScope = 'all' | 'pending';
+
+/** Only she can mend a day that is past a limit, so the refusal says which day. */
+function explained({ refusal, item }: Outgoing): Refusal {
+  const { code, message } = refusal!;
+  const mendable = typeof item.date === 'string' && code.startsWith('invalid_');
+  return { code, message: mendable ? diaryText.dayRefused(item.date as string, message) : message };
+}
 
 /** For each route: send what is pending, pull what changed, and only then clear the flags. */
 export class DiarySync {
@@ -68,16 +76,20 @@ export class DiarySync {
   }
 
   private async visit(scope: SyncScope): Promise<Refusal | null> {
-    let stillRefused: Refusal | undefined;
+    // Another tab may have finished the first pull, which only the disk would show.
+    const complete =
+      this.store.state.getState().meta.complete ||
+      (await this.store.transact([], async ({ meta }) => meta.complete));
+    const all = scope === 'all' || !complete;
+    let stillRefused: Outgoing | undefined;
     for (const stream of DIARY_STREAMS) {
-      const first =
-        stream === 'day-logs' && scope === 'all' && !this.store.state.getState().meta.complete;
+      const first = stream === 'day-logs' && !complete;
       if (first) await this.fetchBeforeFirstPush();
       const sent = await this.push(stream);
-      if ((scope === 'all' && !first) || sent.length > 0) await this.pull(stream, sent);
-      if (stream !== 'periods') stillRefused ??= sent.find(write => write.refusal)?.refusal;
+      if ((all && !first) || sent.length > 0) await this.pull(stream, sent);
+      if (stream !== 'periods') stillRefused ??= sent.find(write => write.refusal);
     }
-    return stillRefused ?? null;
+    return stillRefused ? explained(stillRefused) : null;
   }
 
   /** Days are the last route, so once they are here the diary is complete. */
@@ -120,9 +132,9 @@ export class DiarySync {
         for (const record of page.items) {
           const entries = await open(documentOf(record));
           const date = record.date as string;
-          const early = first ? entries.get(date) : undefined;
+          const unseen = first && isUnseen(entries.get(date));
           receive(entries, record);
-          if (early) entries.set(date, joinUnseen(entries.get(date)!, early.synced));
+          if (unseen) entries.set(date, joinUnseen(entries.get(date)!));
         }
         for (const write of settled) settle(await open(write.document), stream, write);
         meta.cursors[stream] = page.cursor;

@@ -1,4 +1,8 @@
+import { type CalendarDate, formatDate } from '@marea/core';
+
 export const diaryText = {
+  dayRefused: (date: CalendarDate, reason: string): string =>
+    `${reason} Open ${formatDate(date, 'd MMMM yyyy')} and shorten it.`,
   cannotOpen: 'Your diary could not be opened',
   errors: {
     write_failed: 'This could not be saved on your device. Free some space and try again.',
