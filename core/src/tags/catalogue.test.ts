@@ -34,10 +34,20 @@ describe('typing a tag', () => {
     [['Anxious', 'anxious ', 'ANXIOUS'], 'anxious'],
     [['caf\u00e9', 'cafe\u0301', 'CAFÉ'], 'caf\u00e9'],
     [['PMDD  Flare', 'pmdd flare'], 'PMDD Flare'],
+    [['mum’s visit', "Mum's visit", 'mum´s visit'], 'mum’s visit'],
+    [['Anxious\u200e', 'anx\u00adious', '\u2066anxious\u2069'], 'anxious'],
+    [['İş', 'iş'], 'İş'],
+    [['\u06cc\u06a9', '\u064a\u0643'], '\u06cc\u06a9'],
   ])('%j is one tag', (spellings, name) => {
     const d = diary();
     spellings.forEach(d.type);
     expect(d.shown()).toEqual(spellings.map(() => [name]));
+  });
+
+  test('twins that are already stored keep their keys, and each is found by its own name', () => {
+    const twins = ['mum’s', "mum's", 'mum\u200e’s'];
+    const d = diary(twins);
+    expect(twins.map(name => d.find(name).key)).toEqual(twins);
   });
 
   test.each(['constructor', '__proto__', 'a,b', '睡眠', '😴'])('%s works like any other', name => {
@@ -50,7 +60,10 @@ describe('typing a tag', () => {
   });
 
   test.each([
-    ['  ', 'Type a name for the tag.'],
+    ...['  ', '\u200d', '\u3164', '\u200e \u2800', '\u{e0067}'].map(name => [
+      name,
+      'Type a name for the tag.',
+    ]),
     ['x'.repeat(41), 'A tag can have at most 40 characters.'],
   ])('refuses %j', (name, message) => {
     expect(tags.tagNameSchema.safeParse(name).error.issues[0].message).toBe(message);

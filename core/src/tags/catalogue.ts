@@ -109,6 +109,16 @@ export function hasTag(catalogue: TagCatalogue, stored: readonly string[], tag: 
   return stored.some(one => catalogue.resolve(one)?.key === tag.key);
 }
 
+/** A day's stored tags with one more, unless the day shows it already. */
+export function withTag(
+  catalogue: TagCatalogue,
+  stored: readonly string[],
+  added: string,
+): string[] {
+  const tag = catalogue.resolve(added);
+  return tag && hasTag(catalogue, stored, tag) ? [...stored] : [...stored, added];
+}
+
 /** A day's stored tags with a shown tag added, or taken away if the day has it. */
 export function toggleTag(catalogue: TagCatalogue, stored: readonly string[], tag: Tag): string[] {
   return hasTag(catalogue, stored, tag)

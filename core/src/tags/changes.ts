@@ -1,11 +1,14 @@
 import * as z from 'zod';
 import { LIMITS, textSchema, tidyText } from '../common';
 import { type TagFields, type TagRecord, UNCHANGED_TAG } from '../diary/records';
-import { hasTag, type Tag, type TagCatalogue, type TaggedDay } from './catalogue';
-import { storedTag, tagKey } from './spelling';
+import { hasTag, shownTags, type Tag, type TagCatalogue, type TaggedDay } from './catalogue';
+import { lookAlikeKey, storedTag, tagKey } from './spelling';
 
 /** Invisible, and taken out of what she types, so a made-up stored tag is never one of hers. */
 const MADE_UP = '\u2063';
+
+/** Invisible unless they follow a flag. */
+const FLAG_LETTERS = /[\u{e0000}-\u{e01ef}]/gu;
 
 function tidyName(typed: string): string {
   return tidyText(typed.split(MADE_UP).join(''));
@@ -16,7 +19,18 @@ export const tagNameSchema = z
   .string('A tag must be text.')
   .overwrite(tidyName)
   .pipe(textSchema('A tag', LIMITS.tagLength))
-  .refine(name => tagKey(name) !== '', 'Type a name for the tag.');
+  .refine(
+    name => lookAlikeKey(name).replace(FLAG_LETTERS, '').trim() !== '',
+    'Type a name for the tag.',
+  );
+
+/** The one of `tags` with this name, or else with one that looks the same. */
+export function tagNamed(tags: readonly Tag[], typed: string): Tag | null {
+  const [key, look] = [tagKey(tidyName(typed)), lookAlikeKey(typed)];
+  return (
+    tags.find(tag => tag.key === key) ?? tags.find(tag => lookAlikeKey(tag.name) === look) ?? null
+  );
+}
 
 /** The tag that already goes by a name, hidden or not. */
 export function findTag(
@@ -24,16 +38,8 @@ export function findTag(
   typed: string,
   days: readonly TaggedDay[],
 ): Tag | null {
-  const key = tagKey(tidyName(typed));
-  const declared = catalogue.declared.get(key);
-  if (declared) return declared;
-  for (const day of days) {
-    for (const stored of day.mood_tags) {
-      const tag = catalogue.resolve(stored);
-      if (tag?.key === key) return tag;
-    }
-  }
-  return null;
+  const used = new Set(days.flatMap(day => day.mood_tags));
+  return tagNamed([...catalogue.declared.values(), ...shownTags(catalogue, [...used])], typed);
 }
 
 /** A spelling that was renamed away or deleted still stands on old days, so it is not reused. */

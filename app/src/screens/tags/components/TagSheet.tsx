@@ -7,7 +7,7 @@ import {
   showTag,
   type Tag,
   type TagCount,
-  tagKey,
+  tagNamed,
   tagNameSchema,
   type TagRecord,
 } from '@marea/core';
@@ -62,7 +62,7 @@ export function TagSheet({ tag, days, all, onGone }: TagSheetProps): ReactElemen
     const name = tagNameSchema.safeParse(typed);
     setNameError(name.error?.issues[0]?.message);
     if (!name.success) return;
-    const into = others.find(other => other.key === tagKey(name.data));
+    const into = tagNamed(others, name.data);
     if (into) setStep({ name: 'merge', into });
     else apply(renameTag(catalogue, tag, name.data), tagsText.renamed(name.data));
   }
