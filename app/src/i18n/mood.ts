@@ -78,7 +78,8 @@ export const tagsText = {
   showDetail: 'Offer it again when you log.',
   shown: (name: string): string => `“${name}” shown again`,
   deleteQuestion: (name: string, days: number): string =>
-    `“${name}” will be removed from ${plural(days, 'day')}. Moods and notes stay as they are.`,
+    `“${name}” will no longer show on ${plural(days, 'day')}. Moods and notes stay as they are. ` +
+    'The name itself stays in your account, and in its full export, until the account is deleted.',
   deleteConfirm: 'Delete tag',
   deleted: (name: string): string => `“${name}” deleted`,
 };
