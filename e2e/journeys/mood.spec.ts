@@ -125,6 +125,16 @@ test('a draft outlives a reload and keeps its date past midnight', async ({ page
   await expect(page.getByText('Wed 13 May', { exact: true })).toBeVisible();
 });
 
+test('the Log tab follows today again once an edit is discarded', async ({ page, server }) => {
+  await start(page, server);
+  await openTab(page, 'Log');
+  await face(page, 'Low').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Changes discarded')).toBeVisible();
+  await page.clock.fastForward('12:01:00');
+  await expect(page.getByText('Wednesday 13 May 2026')).toBeVisible();
+});
+
 test('her own tags take any script, and other spellings make no twins', async ({
   page,
   server,
@@ -182,7 +192,8 @@ test('rename, merge, hide and delete apply offline and reach another device', as
   await sheet.getByRole('button', { name: /^Hide/ }).click();
   await edit('choir');
   await button(sheet, 'Delete').click();
-  await expect(sheet.getByText('will be removed from 1 day')).toBeVisible();
+  await expect(sheet.getByText(/no longer show on 1 day.* stays in your account/)).toBeVisible();
+  await checkScreen(page, 'tag-delete');
   await button(sheet, 'Delete tag').click();
   await expect(sheet).toHaveCount(0);
   await button(page, 'Back').click();

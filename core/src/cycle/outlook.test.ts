@@ -4,7 +4,7 @@ import { anyDate, anyLengths, history, period, profile, seeded } from '../../tes
 import { addDays, datesBetween } from '../common';
 import { offerForFlow } from './flow';
 import { calendarMarks, cyclesAhead } from './marks';
-import { cycleOutlook } from './outlook';
+import { cycleOutlook, shownCycleDay } from './outlook';
 import { frequentSymptoms, usualPeriodLength } from './summary';
 
 const on = (today, periods, changes = {}) =>
@@ -20,6 +20,20 @@ describe('status', () => {
     ['2026-10-05', { kind: 'lapsed', since: '2026-07-09' }],
   ])('on %s is %j', (today, status) => {
     expect(on(today, [period('2026-07-09')]).status).toEqual(status);
+  });
+
+  it('counts cycle days until it lapses, and not while paused', () => {
+    const periods = [period('2026-07-09')];
+    const dates = ['2026-07-08', '2026-07-09', '2026-10-04', '2026-10-05'];
+    expect(dates.map(date => shownCycleDay(date, on('2027-08-13', periods)))).toEqual([
+      null,
+      1,
+      88,
+      null,
+    ]);
+    expect(
+      shownCycleDay('2026-07-10', on('2026-07-10', periods, { estimates_paused: true })),
+    ).toBeNull();
   });
 
   it('offers to end a period for three days after it closed by itself, within the limit', () => {

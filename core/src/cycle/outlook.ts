@@ -1,6 +1,6 @@
 import { daysBetween, type CalendarDate } from '../common';
 import type { PeriodDates, ProfileFields } from '../diary/records';
-import { listCycles, type Cycle } from './cycles';
+import { cycleDayOn, listCycles, type Cycle } from './cycles';
 import { estimateCycle, type CycleEstimate } from './estimate';
 import { closeOpenPeriods, givenEnd, MAX_DAYS_AFTER_START } from './periods';
 
@@ -90,4 +90,15 @@ export function cycleOutlook<P extends PeriodDates>(input: OutlookInput<P>): Cyc
     awaitingEnd: latest && mayEndToday(latest, today) ? latest : null,
     current,
   };
+}
+
+/** The cycle day to show for a date. None while paused, or where the status would have lapsed. */
+export function shownCycleDay(
+  date: CalendarDate,
+  { periods, estimate }: CycleOutlook,
+): number | null {
+  const day = cycleDayOn(date, periods);
+  return estimate && day !== null && day <= estimate.averageCycleLength + LAPSED_AFTER_DAYS_LATE
+    ? day
+    : null;
 }

@@ -49,7 +49,7 @@ export function isBlankDay(day: DayFields): boolean {
   return (
     day.flow === null &&
     day.mood === null &&
-    day.note === '' &&
+    day.note.trim() === '' &&
     day.symptoms.length === 0 &&
     day.mood_tags.length === 0
   );

@@ -91,3 +91,50 @@ it('leaves a draft typed since alone when Discard is undone', async () => {
   await undo();
   expect(screen.getByLabelText('Note').props.value).toBe('Second try');
 });
+
+async function typeTag(text) {
+  await press('New tag');
+  fireEvent.changeText(screen.getByLabelText('New tag'), text);
+}
+
+it.each([
+  ['Migraine', ['tired', 'migraine']],
+  ['TIRED ', ['tired']],
+  ['  ', ['tired']],
+])('saves %j, typed as a tag and not added', async (typed, mood_tags) => {
+  const { saved } = await open({ days: [{ date: DATE, mood_tags: ['tired'] }] });
+  await typeTag(typed);
+  await press('Save');
+  expect(saved.days()).toMatchObject([{ mood_tags }]);
+  expect(onDone).toHaveBeenCalled();
+});
+
+it('stays open, with its text, when a typed tag cannot be saved', async () => {
+  const { saved } = await open();
+  await type('Words');
+  await typeTag('x'.repeat(41));
+  await press('Save');
+  expect(screen.getByText('A tag can have at most 40 characters.')).toBeTruthy();
+  expect(screen.getByLabelText('New tag').props.value).toHaveLength(41);
+  expect([saved.days(), onDone.mock.calls]).toEqual([[], []]);
+});
+
+it('stores nothing for a note of only spaces', async () => {
+  const { diary } = await open();
+  await type('  \n');
+  await press('Save');
+  expect(diary.store.state.getState().meta.documents).toEqual({});
+});
+
+it('shows no cycle day months after her last period', async () => {
+  await open({ periods: [{ start_date: '2025-04-07', end_date: '2025-04-11' }] });
+  expect(screen.queryByText(/^Cycle day/)).toBeNull();
+});
+
+it('folds the symptoms, but never a chosen one', async () => {
+  await open({ days: [{ date: DATE, symptoms: ['dizziness'] }] });
+  expect(screen.getByRole('checkbox', { name: 'dizziness' })).toBeChecked();
+  expect(screen.queryByText('acne')).toBeNull();
+  await press('More symptoms');
+  expect(screen.getByText('acne')).toBeTruthy();
+});

@@ -22,7 +22,9 @@ export function LogTabScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Lo
       key={date}
       date={date}
       onStep={next => setHeld(next === today ? null : next)}
-      onEdit={() => setHeld(date)}
+      onUnsaved={unsaved => {
+        if (date === today) setHeld(unsaved ? date : null);
+      }}
       onDone={finish}
     />
   );

@@ -16,7 +16,7 @@ function replay(saved: string[], was: string[], now: string[]): string[] {
 
 /** What she typed over `was`, following whatever the note has become since. */
 function joinNotes(saved: string, was: string, now: string): string {
-  if (saved === was || now.includes(saved)) return now;
+  if (saved === was || !saved.trim() || now.includes(saved)) return now;
   const typed = (now.startsWith(was) ? now.slice(was.length) : now).trim();
   return saved.endsWith(typed) ? saved : `${saved}\n\n${typed}`;
 }

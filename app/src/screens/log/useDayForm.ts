@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { BLANK_DAY, type CalendarDate, type DayFields } from '@marea/core';
+import { BLANK_DAY, type CalendarDate, type DayFields, withTag } from '@marea/core';
 import { type Loading, type Undoable, useDay, useDiary, useDraft } from '@hooks/diary';
+import { useTagCatalogue } from '@hooks/tags';
 import { showFailure } from '@store/overlays';
 import { applyDraft, type Draft, draftOf } from './draft';
+import { type NewTagField, useNewTag } from './useNewTag';
 
 type Drafts = Record<CalendarDate, Draft | undefined>;
 
@@ -16,6 +18,8 @@ export interface DayForm extends Loading {
   values: DayFields;
   logged: boolean;
   dirty: boolean;
+  /** Save takes what is typed here too. */
+  newTag: NewTagField;
   change(fields: Partial<DayFields>): void;
   save(): Promise<Undoable>;
   remove(): Promise<Undoable>;
@@ -27,6 +31,9 @@ export function useDayForm(date: CalendarDate): DayForm {
   const diary = useDiary();
   const { day, ...loading } = useDay(date);
   const drafts = useDayDrafts();
+  const catalogue = useTagCatalogue();
+  const newTag = useNewTag();
+  const tagIsTyped = !!newTag.typed?.trim();
   // Typing cannot wait for the disk, and must outlast a failed write.
   const [unwritten, setUnwritten] = useState<{ draft: Draft | undefined }>();
 
@@ -52,6 +59,7 @@ export function useDayForm(date: CalendarDate): DayForm {
   /** Drops the draft only once the action is on disk. Undo gives typed text back as a draft. */
   async function finish(action: Promise<Undoable>): Promise<Undoable> {
     const done = await action;
+    newTag.type(null);
     await keep(undefined);
     return {
       async undo() {
@@ -61,13 +69,26 @@ export function useDayForm(date: CalendarDate): DayForm {
     };
   }
 
+  async function save(): Promise<Undoable> {
+    const tag = tagIsTyped ? await newTag.create() : null;
+    return diary.saveDay(date, current => {
+      const fields = applyDraft(current, draft);
+      return {
+        ...fields,
+        mood_tags: tag ? withTag(catalogue, fields.mood_tags, tag) : fields.mood_tags,
+        note: fields.note.trim() ? fields.note : '',
+      };
+    });
+  }
+
   return {
     ...loading,
     values,
     logged: day !== undefined,
-    dirty: draft !== undefined,
+    dirty: draft !== undefined || tagIsTyped,
+    newTag,
     change: fields => void keep(draftOf(saved, { ...values, ...fields })).catch(showFailure),
-    save: () => finish(diary.saveDay(date, current => applyDraft(current, draft))),
+    save: () => finish(save()),
     remove: () => finish(diary.deleteDay(date)),
     discard: () => finish(Promise.resolve({ undo: restore })),
   };

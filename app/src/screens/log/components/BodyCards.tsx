@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { type CalendarDate, type DayFields, FLOWS, SYMPTOMS } from '@marea/core';
+import { type ReactElement, useState } from 'react';
+import { type CalendarDate, type DayFields, SYMPTOMS } from '@marea/core';
 import { Card, Chip, ChipGroup } from '@components/ui';
-import { flowNames } from '@i18n/common';
 import { dayLog } from '@i18n/mood';
 import { PeriodOffer } from '@screens/cycle/components/PeriodOffer';
 import { toggled } from '../toggled';
+import { FlowPicker } from './FlowPicker';
+import { FOLDED, MoreChip } from './MoreChip';
 
 interface BodyCardsProps {
   date: CalendarDate;
@@ -12,31 +13,23 @@ interface BodyCardsProps {
   onChange: (fields: Partial<DayFields>) => void;
 }
 
-/** Flow and symptoms. Tapping the chosen flow again takes it back. */
+/** Flow and symptoms. A chosen symptom shows even while the rest are folded. */
 export function BodyCards({
   date,
   values: { flow, symptoms },
   onChange,
 }: BodyCardsProps): ReactElement {
+  const [folded, setFolded] = useState(true);
+  const offered = folded ? SYMPTOMS.slice(0, FOLDED) : SYMPTOMS;
   return (
     <>
       <Card title={dayLog.flow}>
-        <ChipGroup role="radiogroup" aria-label={dayLog.flow}>
-          {FLOWS.map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={flowNames[option]}
-              selected={option === flow}
-              onPress={() => onChange({ flow: option === flow ? null : option })}
-            />
-          ))}
-        </ChipGroup>
+        <FlowPicker flow={flow} onChange={next => onChange({ flow: next })} />
         <PeriodOffer date={date} flow={flow} />
       </Card>
       <Card title={dayLog.symptoms}>
         <ChipGroup>
-          {[...new Set([...SYMPTOMS, ...symptoms])].map(symptom => (
+          {[...new Set([...offered, ...symptoms])].map(symptom => (
             <Chip
               key={symptom}
               label={symptom}
@@ -44,6 +37,7 @@ export function BodyCards({
               onPress={() => onChange({ symptoms: toggled(symptoms, symptom) })}
             />
           ))}
+          {folded && <MoreChip group={dayLog.symptoms} onPress={() => setFolded(false)} />}
         </ChipGroup>
       </Card>
     </>

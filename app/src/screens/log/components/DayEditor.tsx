@@ -1,6 +1,6 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { addDays, type CalendarDate, cycleDayOn, type DayFields, formatDate } from '@marea/core';
+import { addDays, type CalendarDate, formatDate, shownCycleDay } from '@marea/core';
 import { MoodPicker } from '@components/MoodPicker';
 import {
   Badge,
@@ -13,7 +13,7 @@ import {
   Skeleton,
   Text,
 } from '@components/ui';
-import { usePeriods, useProfile } from '@hooks/diary';
+import { useCycle } from '@hooks/cycle';
 import { useToday } from '@hooks/useToday';
 import { dayName } from '@i18n/common';
 import { dayLog } from '@i18n/mood';
@@ -28,23 +28,20 @@ import { TagCard } from './TagCard';
 interface DayEditorProps {
   date: CalendarDate;
   onStep: (date: CalendarDate) => void;
-  onEdit?: () => void;
+  /** Told after each render whether anything is unsaved. */
+  onUnsaved?: (unsaved: boolean) => void;
   onDone: () => void;
 }
 
-export function DayEditor({ date, onStep, onEdit, onDone }: DayEditorProps): ReactElement {
+export function DayEditor({ date, onStep, onUnsaved, onDone }: DayEditorProps): ReactElement {
   const today = useToday();
   const form = useDayForm(date);
-  const cycleDay = cycleDayOn(date, usePeriods());
-  const paused = useProfile().estimates_paused;
+  const cycleDay = shownCycleDay(date, useCycle());
   const scroll = useRef<ScrollView>(null);
-  const { values } = form;
+  const { values, change } = form;
   const name = dayName(date, today);
 
-  const change = (fields: Partial<DayFields>): void => {
-    onEdit?.();
-    form.change(fields);
-  };
+  useEffect(() => onUnsaved?.(form.dirty));
 
   const steps = (
     <>
@@ -87,7 +84,7 @@ export function DayEditor({ date, onStep, onEdit, onDone }: DayEditorProps): Rea
     >
       <Row spread wrap>
         <Text color="quiet">{formatDate(date, 'EEEE d MMMM yyyy')}</Text>
-        {cycleDay !== null && !paused && <Badge label={dayLog.cycleDay(cycleDay)} />}
+        {cycleDay !== null && <Badge label={dayLog.cycleDay(cycleDay)} />}
       </Row>
       <DraftRow except={date} onOpen={onStep} />
       <Card
@@ -104,7 +101,11 @@ export function DayEditor({ date, onStep, onEdit, onDone }: DayEditorProps): Rea
       >
         <MoodPicker label={dayLog.mood} value={values.mood} onChange={mood => change({ mood })} />
       </Card>
-      <TagCard stored={values.mood_tags} onChange={mood_tags => change({ mood_tags })} />
+      <TagCard
+        stored={values.mood_tags}
+        newTag={form.newTag}
+        onChange={mood_tags => change({ mood_tags })}
+      />
       <BodyCards date={date} values={values} onChange={change} />
       <NoteCard
         note={values.note}

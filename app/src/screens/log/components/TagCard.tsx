@@ -8,25 +8,26 @@ import {
   TAG_GROUPS,
   type TagGroup,
   toggleTag,
+  withTag,
 } from '@marea/core';
 import { TagChips } from '@components/TagChips';
-import { Card, Chip, ChipGroup, Skeleton, Stack, Text } from '@components/ui';
+import { Card, ChipGroup, Skeleton, Stack, Text } from '@components/ui';
 import { useRankingDays, useTagCatalogue } from '@hooks/tags';
 import { useToday } from '@hooks/useToday';
 import { dayLog, tagGroupNames } from '@i18n/mood';
 import { showToast } from '@store/overlays';
+import type { NewTagField } from '../useNewTag';
 import { CardAction } from './CardAction';
+import { FOLDED, MoreChip } from './MoreChip';
 import { NewTag } from './NewTag';
-
-/** How many of each group show before "More". */
-const FOLDED = 7;
 
 interface TagCardProps {
   stored: string[];
+  newTag: NewTagField;
   onChange: (stored: string[]) => void;
 }
 
-export function TagCard({ stored, onChange }: TagCardProps): ReactElement {
+export function TagCard({ stored, newTag, onChange }: TagCardProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const catalogue = useTagCatalogue();
@@ -36,10 +37,10 @@ export function TagCard({ stored, onChange }: TagCardProps): ReactElement {
   const chosen = shownTags(catalogue, stored);
 
   const set = (next: string[]): void =>
-    next.length > LIMITS.tagsPerDay ? showToast(dayLog.tooManyTags) : onChange(next);
-  const add = (tag: string): void => {
-    if (!chosen.some(one => one.key === catalogue.resolve(tag)?.key)) set([...stored, tag]);
-  };
+    next.length > Math.max(LIMITS.tagsPerDay, stored.length)
+      ? showToast(dayLog.tooManyTags)
+      : onChange(next);
+  const add = (tag: string): void => set(withTag(catalogue, stored, tag));
 
   function group(name: TagGroup): ReactElement {
     const inGroup = (tag: Tag): boolean => tag.group === name;
@@ -53,12 +54,7 @@ export function TagCard({ stored, onChange }: TagCardProps): ReactElement {
           onToggle={tag => set(toggleTag(catalogue, stored, tag))}
         />
         {folded && (
-          <Chip
-            icon="expand"
-            label={dayLog.more}
-            aria-label={dayLog.moreOf(tagGroupNames[name])}
-            onPress={() => setUnfolded([...unfolded, name])}
-          />
+          <MoreChip group={tagGroupNames[name]} onPress={() => setUnfolded([...unfolded, name])} />
         )}
       </>
     );
@@ -69,7 +65,7 @@ export function TagCard({ stored, onChange }: TagCardProps): ReactElement {
         </Text>
         <ChipGroup>
           {chips}
-          {name === 'own' && <NewTag days={days} onAdd={add} />}
+          {name === 'own' && <NewTag field={newTag} onAdd={add} />}
         </ChipGroup>
       </Stack>
     );
