@@ -34,6 +34,7 @@ export function HomeScreen(): ReactElement {
         <HomeHeader today={today} />
         <View style={[listContent, styles.cards]}>
           <TodayCard today={today} />
+          <MissedYesterday key={today} today={today} />
           <OfflineBanner />
           <MissingAddressNotice />
           <LowMoodCard today={today} />
@@ -41,7 +42,6 @@ export function HomeScreen(): ReactElement {
           <ErrorBoundary>
             <EstimatesCard />
           </ErrorBoundary>
-          <MissedYesterday key={today} today={today} />
           <RowGroup>
             <DestinationRow to="Assistant" />
             <DestinationRow to="Nutrition" />

@@ -37,7 +37,7 @@ export function DayCell({ date: data }: { date?: DateData }): ReactElement | nul
       onPress={() => month.onPress(date)}
       style={styles.cell}
     >
-      {isToday && <View style={styles.today} />}
+      {isToday && <View style={[styles.today, styles.todayWash]} />}
       <View style={styles.number}>
         {mark && (
           <DayShape
@@ -60,6 +60,8 @@ export function DayCell({ date: data }: { date?: DateData }): ReactElement | nul
         {log?.mood && <MoodFace mood={log.mood} size={16} />}
         {log && !log.mood && !bledOutsidePeriod && <LogDot />}
       </View>
+      {/* Last, so that the fertile band runs beneath it. */}
+      {isToday && <View style={[styles.today, styles.todayOutline]} />}
     </Tappable>
   );
 }
@@ -73,10 +75,9 @@ const useStyles = themedStyles(colors => ({
     bottom: 0,
     left: 1,
     borderRadius: radius.control,
-    borderWidth: 1.5,
-    borderColor: colors.brand,
-    backgroundColor: colors.brandWash,
   },
+  todayWash: { backgroundColor: colors.brandWash },
+  todayOutline: { borderWidth: 1.5, borderColor: colors.brand },
   number: { height: 38, alignItems: 'center', justifyContent: 'center' },
   logged: { height: 17, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   dot: { width: 5, height: 5, borderRadius: radius.round, backgroundColor: colors.quiet },
