@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
   addDays,
   type CalendarDate,
@@ -15,8 +14,9 @@ import {
 } from '@marea/core';
 import { messageOf } from '@api/errors';
 import { type Undoable, useDiary, useProfile } from '@hooks/diary';
+import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { periods } from '@i18n/cycle';
-import { askToConfirm, showToast } from '@store/overlays';
+import { showToast } from '@store/overlays';
 
 /** As the fields hold them: empty when not chosen. */
 interface Dates {
@@ -55,7 +55,6 @@ export function usePeriodForm(
   original?: Period,
   suggestedStart?: CalendarDate,
 ): PeriodForm {
-  const navigation = useNavigation();
   const diary = useDiary();
   const profile = useProfile();
   const [initial, setInitial] = useState<Dates>({
@@ -64,29 +63,22 @@ export function usePeriodForm(
   });
   const [dates, setDates] = useState(initial);
   const [errors, setErrors] = useState<PeriodForm['errors']>({});
-  const [stage, setStage] = useState<'editing' | 'saving' | 'done'>('editing');
+  const [busy, setBusy] = useState(false);
 
   const changed = dates.start !== initial.start || dates.end !== initial.end;
-  usePreventRemove(changed && stage !== 'done', async ({ data }) => {
-    if (await askToConfirm(periods.leave)) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (stage === 'done') navigation.goBack();
-  }, [stage, navigation]);
+  const close = useDiscardGuard(changed, { question: periods.leave });
 
   async function commit(action: Promise<Undoable>, done: string, next?: Dates): Promise<void> {
-    setStage('saving');
+    setBusy(true);
     try {
       showToast(done, (await action).undo);
-      if (next) {
-        setInitial(next);
-        setDates(next);
-      }
-      setStage(next ? 'editing' : 'done');
+      if (!next) return close();
+      setInitial(next);
+      setDates(next);
     } catch (error) {
       setErrors({ save: messageOf(error) });
-      setStage('editing');
     }
+    setBusy(false);
   }
 
   /** One cycle before the period just saved, unless she has logged one there. */
@@ -104,7 +96,7 @@ export function usePeriodForm(
     dates,
     guessed: !original && dates.start !== '' && dates.start === initial.start,
     errors,
-    busy: stage !== 'editing',
+    busy,
     change(changes) {
       setDates(current => ({ ...current, ...changes }));
       setErrors({});
