@@ -6,6 +6,9 @@ import { accountKey } from './accountData';
 /** Starts the key of each message that the server has not confirmed. */
 export const unsentPrefix = (accountId: string): string => accountKey(accountId, 'unsent-message:');
 
+/** Start the names of the drafts that are kept outside the diary, one to a key. */
+const DRAFT_NAMES = ['message-draft:', 'article-draft:'];
+
 /**
  * How much of hers exists only on this device: pending records, periods that the server refused,
  * drafts and unsent messages. It reads the disk, so it counts other tabs' edits too.
@@ -16,13 +19,17 @@ export async function countUnsynced(accountId: string): Promise<number> {
   }
   const pending = Object.values((await read<Meta>(META))?.documents ?? {});
   const periods = (await read<[string, Entry][]>('periods')) ?? [];
-  // A form keeps its drafts under one name, by date, and leaves that empty once they are saved.
-  const drafts = ((await read<[string, unknown][]>(DRAFTS)) ?? []).flatMap(([, value]) =>
-    value && typeof value === 'object' ? Object.keys(value) : [value],
+  // The Day Log keeps its drafts under one name, by date, and leaves that empty once they are saved.
+  const drafts = ((await read<[string, unknown][]>(DRAFTS)) ?? []).flatMap(([name, value]) =>
+    name === 'day-logs' ? Object.keys(value as object) : [name],
   );
   const refused = periods.filter(([, entry]) => entry.rejected);
+  const prefixes = [
+    unsentPrefix(accountId),
+    ...DRAFT_NAMES.map(name => accountKey(accountId, name)),
+  ];
   const unsent = (await storage.getAllKeys()).filter(key =>
-    key.startsWith(unsentPrefix(accountId)),
+    prefixes.some(prefix => key.startsWith(prefix)),
   );
   const others = refused.length + drafts.length + unsent.length;
   return pending.reduce((sum, count) => sum + count, others);
