@@ -26,7 +26,7 @@ export const reminders = {
     appointment: 'Appointment reminder',
     appointmentDetail: '24 hours before, with no details',
     mood: 'Daily mood reminder',
-    moodDetail: 'Skipped once you have logged',
+    moodDetail: 'Skipped once you have logged. Pauses after six weeks away',
     moodTime: 'Remind me at',
     moodTimeKept: (time: string): string => `It stays at ${time} until you enter a whole time.`,
     failed: 'Your reminders could not be set on this device.',

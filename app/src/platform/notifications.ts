@@ -46,10 +46,14 @@ export function scheduledReminderIds(): Promise<string[]> {
   return notifee.getTriggerNotificationIds();
 }
 
+/** Call before each batch of `scheduleReminder`. */
+export async function prepareReminders(): Promise<void> {
+  await notifee.createChannel({ id: CHANNEL, name: reminders.title, sound: 'default' });
+}
+
 /** Replaces any reminder with the same id. */
 export function scheduleReminder({ id, at, title, body, sensitive }: Reminder): Promise<void> {
   return inOrder.runExclusive(async () => {
-    await notifee.createChannel({ id: CHANNEL, name: reminders.title, sound: 'default' });
     await notifee.createTriggerNotification(
       {
         id,

@@ -52,9 +52,12 @@ export async function scheduledReminderIds(): Promise<string[]> {
   return [...waiting.keys()];
 }
 
+export async function prepareReminders(): Promise<void> {
+  clock ??= setInterval(showDue, CHECK_EVERY_MS);
+}
+
 export async function scheduleReminder(reminder: Reminder): Promise<void> {
   waiting.set(reminder.id, reminder);
-  clock ??= setInterval(showDue, CHECK_EVERY_MS);
 }
 
 export async function cancelReminder(id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { addDays, DEFAULT_PROFILE, localDate } from '@marea/core';
 import { format } from 'date-fns';
 import fc from 'fast-check';
 import { runInThisContext } from 'node:vm';
-import { DEFAULT_CHOICES, MOOD_DAYS_AHEAD, MOST_SCHEDULED, planReminders } from './plan';
+import { DEFAULT_CHOICES, MOOD_DAYS_AHEAD, planReminders } from './plan';
 
 const period = start_date => ({ start_date, end_date: addDays(start_date, 4) });
 
@@ -57,9 +57,11 @@ describe('the mood reminder', () => {
     expect(`${title} ${body}`).not.toMatch(/mood|period|cycle|feel|health/i);
   });
 
-  it("fits iOS's limit together with the period reminder", () => {
-    const planned = plan({ choices: { mood: true } });
-    expect(planned.length).toBeLessThanOrEqual(MOST_SCHEDULED);
+  it('gives way to the other kinds at the limit of 50', () => {
+    const appointments = Array.from({ length: 10 }, (_, i) => `2026-08-1${i}T10:00:00Z`);
+    const planned = plan({ choices: { mood: true }, appointments });
+    expect(planned).toHaveLength(50);
+    expect(planned.filter(({ id }) => id.startsWith('appointment'))).toHaveLength(10);
     expect(planned.filter(({ id }) => id.startsWith('period'))).toHaveLength(1);
   });
 });

@@ -13,9 +13,10 @@ import {
 import { reminders } from '@i18n/reminders';
 import type { Reminder } from '@platform/notifications.types';
 
-/** iOS keeps this many for an app, and silently drops the rest. */
-export const MOST_SCHEDULED = 64;
-export const MOOD_DAYS_AHEAD = 60;
+/** notifee's documented limit on Android. iOS keeps 64, and silently drops the rest. */
+export const MOST_SCHEDULED = 50;
+/** Six weeks, as Settings says. It leaves room for the other kinds. */
+export const MOOD_DAYS_AHEAD = 42;
 const APPOINTMENT_NOTICE_MS = 24 * 3_600_000;
 export const PERIOD_TIME = '09:00';
 
@@ -81,10 +82,11 @@ function planAppointments({ appointments = [] }: PlanInput): Planned[] {
   }));
 }
 
+/** In order of importance: past the limit, the furthest mood reminders give way first. */
 const PLANNERS: Record<ReminderKind, (input: PlanInput) => Planned[]> = {
   period: planPeriod,
-  mood: planMood,
   appointment: planAppointments,
+  mood: planMood,
 };
 
 /** What one kind would send from now on, whether or not it is switched on. */
@@ -94,12 +96,14 @@ export function planKind(kind: ReminderKind, input: PlanInput): Reminder[] {
     .map(planned => ({ id: `${kind}:${planned.at}`, ...planned }));
 }
 
+const soonestFirst = (a: Reminder, b: Reminder): number => a.at - b.at;
+
 /** Every reminder that this device should hold, soonest first. */
 export function planReminders(input: PlanInput): Reminder[] {
   if (!input.profile.reminders_enabled) return [];
   return (Object.keys(PLANNERS) as ReminderKind[])
     .filter(kind => input.choices[kind])
-    .flatMap(kind => planKind(kind, input))
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MOST_SCHEDULED);
+    .flatMap(kind => planKind(kind, input).sort(soonestFirst))
+    .slice(0, MOST_SCHEDULED)
+    .sort(soonestFirst);
 }

@@ -23,6 +23,15 @@ it('changes only what differs', async () => {
   expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(3);
 });
 
+it('creates the channel once for a batch', async () => {
+  notifee.createChannel.mockClear();
+  await reconcile(
+    ['x', 'y', 'z'].map(id => reminder(id)),
+    always,
+  );
+  expect([phone.held.size, notifee.createChannel.mock.calls.length]).toEqual([3, 1]);
+});
+
 it('sets again what an earlier start left, and what the system has dropped', async () => {
   await reconcile([reminder('dropped')], always);
   phone.held = new Map([['earlier', {}]]);
@@ -37,8 +46,11 @@ it('passes over one whose moment has just gone', async () => {
 
 it('leaves nothing when she signs out half-way', async () => {
   let signOut;
-  notifee.createChannel.mockImplementationOnce(async () => {
+  const create = notifee.createTriggerNotification.getMockImplementation();
+  notifee.createTriggerNotification.mockImplementationOnce(async (...request) => {
     signOut = cancelAllReminders();
+    await Promise.resolve();
+    return create(...request);
   });
   await reconcile([reminder('a'), reminder('b')], () => !signOut);
   await signOut;

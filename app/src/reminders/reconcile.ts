@@ -1,5 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { cancelReminder, scheduledReminderIds, scheduleReminder } from '@platform/notifications';
+import {
+  cancelReminder,
+  prepareReminders,
+  scheduledReminderIds,
+  scheduleReminder,
+} from '@platform/notifications';
 import type { Reminder } from '@platform/notifications.types';
 
 const oneAtATime = new Mutex();
@@ -20,11 +25,12 @@ export function reconcile(wanted: Reminder[], isCurrent: () => boolean): Promise
       if (!isCurrent()) return;
       if (!wantedIds.has(id)) await cancelReminder(id);
     }
-    for (const reminder of wanted) {
+    const missing = wanted.filter(({ id }) => !(held.has(id) && setSinceStart.has(id)));
+    if (missing.length > 0) await prepareReminders();
+    for (const reminder of missing) {
       if (!isCurrent()) return;
-      const inPlace = held.has(reminder.id) && setSinceStart.has(reminder.id);
       // Its moment can pass while earlier ones are being set, and notifee refuses the past.
-      if (inPlace || reminder.at <= Date.now()) continue;
+      if (reminder.at <= Date.now()) continue;
       await scheduleReminder(reminder);
       setSinceStart.add(reminder.id);
     }
