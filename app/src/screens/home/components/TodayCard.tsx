@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import {
   BLANK_DAY,
   type CalendarDate,
@@ -21,8 +21,10 @@ import { useQuickMood } from '../useQuickMood';
 
 export function TodayCard({ today }: { today: CalendarDate }): ReactElement {
   const { day = BLANK_DAY, error, retry } = useDay(today);
-  // Read before she taps, so that her tags come in the frame that shows her mood.
-  const ranking = useRankingDays();
+  // Her face and its confirmation are drawn first, and the tags that suit it a frame later.
+  const { mood: tagMood, mood_tags } = useDeferredValue(day);
+  // Read before she taps, so that those tags wait for no storage.
+  const ranking = useDeferredValue(useRankingDays());
   const saveMood = useQuickMood(today, dayName(today, today));
   return (
     <Card raised title={home.question}>
@@ -32,8 +34,8 @@ export function TodayCard({ today }: { today: CalendarDate }): ReactElement {
         onChange={mood => mood !== day.mood && saveMood(mood)}
       />
       {error && <ErrorState error={error} onRetry={retry} />}
-      {day.mood !== null && (
-        <LikelyTags today={today} mood={day.mood} stored={day.mood_tags} ranking={ranking} />
+      {tagMood !== null && (
+        <LikelyTags today={today} mood={tagMood} stored={mood_tags} ranking={ranking} />
       )}
     </Card>
   );
@@ -46,7 +48,8 @@ interface LikelyTagsProps {
   ranking: ReturnType<typeof useRankingDays>;
 }
 
-function LikelyTags({ today, mood, stored, ranking }: LikelyTagsProps): ReactElement | null {
+const LikelyTags = memo(function LikelyTags(props: LikelyTagsProps): ReactElement | null {
+  const { today, mood, stored, ranking } = props;
   const navigation = useNavigation();
   const diary = useDiary();
   const catalogue = useTagCatalogue();
@@ -77,4 +80,4 @@ function LikelyTags({ today, mood, stored, ranking }: LikelyTagsProps): ReactEle
       </ChipGroup>
     </Stack>
   );
-}
+});

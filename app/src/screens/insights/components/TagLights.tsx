@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, useDeferredValue } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Tag, TagCount } from '@marea/core';
 import { Chip, Stack, Text } from '@components/ui';
 import { trendText } from '@i18n/insights';
 import { space } from '@theme/index';
+
+/** The chips past these start off the screen, so they can follow the first frame. */
+const IN_VIEW = 4;
 
 interface TagLightsProps {
   tags: readonly TagCount[];
@@ -13,29 +16,28 @@ interface TagLightsProps {
 
 /** One line that scrolls sideways, so that the chart stays in view while she chooses. */
 export function TagLights({ tags, lit, onLight }: TagLightsProps): ReactElement {
+  const drawn = useDeferredValue(tags, tags.slice(0, IN_VIEW));
   return (
     <Stack gap={0} role="group" aria-label={trendText.lightUp}>
       <Text variant="label" color="quiet">
         {trendText.lightUp}
       </Text>
-      <FlatList
+      <ScrollView
         horizontal
-        data={tags}
-        extraData={lit}
-        initialNumToRender={6}
-        keyExtractor={({ tag }) => tag.key}
         showsHorizontalScrollIndicator={false}
         style={styles.line}
         contentContainerStyle={styles.chips}
-        renderItem={({ item: { tag, days } }) => (
+      >
+        {drawn.map(({ tag, days }) => (
           <Chip
+            key={tag.key}
             label={trendText.tagChip(tag.name, days)}
             aria-label={trendText.tagDays(tag.name, days)}
             selected={tag.key === lit?.key}
             onPress={() => onLight(tag.key === lit?.key ? undefined : tag.key)}
           />
-        )}
-      />
+        ))}
+      </ScrollView>
     </Stack>
   );
 }

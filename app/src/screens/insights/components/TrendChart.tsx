@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { type CalendarDate, formatDate, MOODS, type Tag } from '@marea/core';
 import { MoodFace, Text } from '@components/ui';
@@ -43,6 +50,9 @@ export function TrendChart(props: TrendChartProps): ReactElement {
   const expected = Math.min(useWindowDimensions().width, size.content) - MARGINS - AXIS_WIDTH;
   const [width, setWidth] = useState(expected);
   const touchedAt = useRef(0);
+  // The library draws its lines from an effect. An update of our own takes that into the same frame.
+  const [, drawAgain] = useReducer((count: number) => count + 1, 0);
+  useLayoutEffect(drawAgain, [days]);
 
   const column = width / days.length;
   const columns = (from: number, length: number = 1): ViewStyle => ({
