@@ -28,6 +28,5 @@ await main(async () => {
   if (!process.env.npm_package_resolved) return;
   await install();
   await buildBrowserApp();
-  const { buildCommand } = await import('./package/buildCommand.mjs');
-  await buildCommand();
+  await import('./package/buildCommand.mjs');
 });

@@ -1,4 +1,5 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+// Bundles the server into the `marea` command. It is not minified, so logged stacks can be read.
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { root } from '../lib/run.mjs';
@@ -21,31 +22,34 @@ const keepAddresses = {
   },
 };
 
-/** Bundles the server into the `marea` command. It is not minified, so logged stacks can be read. */
-export async function buildCommand() {
-  await rm(folder, { recursive: true, force: true });
-  const { metafile } = await build({
-    absWorkingDir: root,
-    entryPoints: ['server/src/cli.ts'],
-    outfile,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    // Logs name an error by its class.
-    keepNames: true,
-    // The package's dependencies are native, or read files of their own. The rest are optional.
-    external: [...Object.keys(manifest.dependencies), 'pg-native', 'bufferutil', 'utf-8-validate'],
-    banner: {
-      js: [
-        '#!/usr/bin/env node',
-        "import { createRequire as requireFrom } from 'node:module';",
-        'const require = requireFrom(import.meta.url);',
-      ].join('\n'),
-    },
-    plugins: [keepAddresses],
-    metafile: true,
-    logLevel: 'warning',
-  });
-  await writeFile(path.join(folder, 'licenses.md'), notices(Object.keys(metafile.inputs)));
-}
+const { metafile, outputFiles } = await build({
+  absWorkingDir: root,
+  entryPoints: ['server/src/cli.ts'],
+  outfile,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  // Logs name an error by its class.
+  keepNames: true,
+  // The package's dependencies are native, or read files of their own. The rest are optional.
+  external: [...Object.keys(manifest.dependencies), 'pg-native', 'bufferutil', 'utf-8-validate'],
+  banner: {
+    js: [
+      '#!/usr/bin/env node',
+      "import { createRequire as requireFrom } from 'node:module';",
+      'const require = requireFrom(import.meta.url);',
+    ].join('\n'),
+  },
+  plugins: [keepAddresses],
+  write: false,
+  metafile: true,
+  logLevel: 'warning',
+});
+
+// Several instances may start from one checkout at once, and none may load half a file.
+const draft = `${outfile}.${process.pid}`;
+await mkdir(folder, { recursive: true });
+await writeFile(draft, outputFiles[0].contents, { mode: 0o755 });
+await rename(draft, outfile);
+await writeFile(path.join(folder, 'licenses.md'), notices(Object.keys(metafile.inputs)));
