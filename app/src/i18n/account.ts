@@ -194,7 +194,7 @@ export const privacy = {
     },
     {
       title: 'Who can read it',
-      body: 'In the app, only you can read your periods and day logs. Your questions to the assistant are yours alone too. A professional sees your name and the bookings, messages and care requests that involve them. An admin sees your care requests without your name, an application to be a professional, and a deletion request.',
+      body: 'In the app, only you can read your periods and day logs. Your questions to the assistant are yours alone too. A professional sees your name and the bookings, messages and care requests that involve them. An admin sees your care requests without your name, and a deletion request. If you apply as a professional, an admin sees that too and could link it to your requests.',
     },
     {
       title: 'What this doesn’t protect against',
