@@ -8,7 +8,7 @@ export interface Example {
   text: string;
 }
 
-export const NO_RULE = 'none';
+const NO_RULE = 'none';
 
 export const isRedFlag = (label: string): boolean =>
   rules.some(rule => rule.key === label && rule.redFlag);

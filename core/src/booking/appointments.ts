@@ -12,7 +12,6 @@ export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 /** Why an appointment is cancelled when the member did not cancel it. */
 export const CANCEL_CAUSES = ['unanswered', 'professional_left'] as const;
-export type CancelCause = (typeof CANCEL_CAUSES)[number];
 
 export const APPOINTMENT_REASON_LENGTH = 1_000;
 

@@ -1,5 +1,5 @@
 export { PATTERN_NEEDS } from './comparisons';
-export { ANALYSED_DAYS, type MoodLog } from './days';
+export { ANALYSED_DAYS } from './days';
 export * from './lowRun';
 export * from './patterns';
 export * from './throughCycle';

@@ -6,7 +6,7 @@ const MOST_TOPICS = 4;
 const IF_URGENT =
   'If you feel very unwell or unsafe, or things get worse quickly, call your local emergency services.';
 
-export const advice = {
+const advice = {
   urgent:
     'What you describe can need urgent care. Please call your local emergency services or go to the nearest emergency department now. Don’t drive yourself, and ask someone to stay with you.',
   matched: `This is general information, and it can’t tell what is behind a symptom. A professional can. ${IF_URGENT}`,

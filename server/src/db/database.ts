@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The part of a result on which both drivers agree. */
@@ -41,8 +40,3 @@ export interface Database {
 
 /** Defined by the first migration. It raises SIGN_IN_ENDED, or holds until the transaction ends. */
 export const ENTER_AS_CALLER = 'select enter_as_caller($1, $2)';
-
-/** Reaches every instance once `db` commits. A payload holds 8 kB, so send ids. */
-export async function notify(db: Db, channel: string, payload: string): Promise<void> {
-  await db.execute(sql`select pg_notify(${channel}, ${payload})`);
-}

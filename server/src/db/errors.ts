@@ -1,8 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 export const UNIQUE_VIOLATION = '23505';
-export const EXCLUSION_VIOLATION = '23P01';
-export const FOREIGN_KEY_VIOLATION = '23503';
 export const POLICY_VIOLATION = '42501';
 export const SIGN_IN_ENDED = 'MA401';
 
