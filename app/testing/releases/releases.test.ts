@@ -96,7 +96,7 @@ describe.each(readdirSync(path.join(__dirname, 'fixtures')))('the device store i
   });
 
   test('sends what was pending, and pulls on from its cursors', async () => {
-    expect(await countUnsynced(accountId)).toBe(11);
+    expect(await countUnsynced(accountId)).toBe(12);
     const sent = {};
     const cursors = {};
     const transport = {
