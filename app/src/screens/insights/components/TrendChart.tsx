@@ -52,7 +52,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
   const touchedAt = useRef(0);
   // The library draws its lines from an effect. An update of our own takes that into the same frame.
   const [, drawAgain] = useReducer((count: number) => count + 1, 0);
-  useLayoutEffect(drawAgain, [days]);
+  useLayoutEffect(() => drawAgain(), [days]);
 
   const column = width / days.length;
   const columns = (from: number, length: number = 1): ViewStyle => ({
