@@ -57,7 +57,8 @@ export async function openPostgres(url: string, poolSize: number): Promise<Datab
   const config = configOf(url);
   await alone(url, migrate);
 
-  const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 300_000 });
+  // With no idle timeout, a query starts no timer.
+  const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 0 });
   // A lost connection fails its own queries and leaves the pool; unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));

@@ -21,12 +21,13 @@ interface Feed<Table extends DiaryTable> {
 }
 
 function feedOf<Table extends DiaryTable>(table: Table, textBytes: SQL = sql`0`): Feed<Table> {
-  const cursor = sql.placeholder('cursor');
+  // A value that the planner can see has it plan each call afresh, which takes longer than the query.
+  const cursor = sql`(select ${sql.placeholder('cursor')}::bigint)`;
   const later = sql`${table} t where user_id = ${ownerId} and revision > ${cursor}`;
   return {
     page: new Statement(sql`
       select json_build_array(
-        (select ${cursor}::bigint between first and last from diary_writes
+        (select ${cursor} between first and last from diary_writes
           where user_id = ${ownerId} and follows < ${cursor} order by follows desc limit 1),
         count(*),
         json_agg(t order by revision)
