@@ -75,7 +75,7 @@ test('a restore during the first pull leaves an edit of a day that had arrived a
 });
 
 test.each(['Evening', 'Evening, and on'])(
-  'a note that release 0.1.0 sent before its first pull is not doubled by %j',
+  'a note that an earlier release sent before its first pull is not doubled by %j',
   async note => {
     await fresh.actions.saveDay(DAY, EVENING);
     const sent = await fresh.store.transact([], t => collectOutgoing(t, 'day-logs'));

@@ -6,7 +6,7 @@ export function isUnseen(entry: Entry | undefined): boolean {
   return !!entry && !entry.seen && Object.keys(entry.synced).length === 0;
 }
 
-/** Either can hold the other: release 0.1.0 sent days before its first pull. */
+/** Either can hold the other: an earlier release sent days before its first pull. */
 function joinedNote(arrived: string, written: string): string {
   if (written.startsWith(arrived)) return written;
   const held = !written.trim() || `\n${arrived}\n`.includes(`\n${written}\n`);
