@@ -1,4 +1,5 @@
 import { checkScreen, expect, newMember, openTab, signIn, test } from '../support';
+import { goOffline } from '../support/account';
 
 const field = page => page.getByRole('textbox', { name: 'Describe a symptom' });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -78,7 +79,7 @@ test('a failed or offline send keeps her words, and Emergency still opens', asyn
   await expect(page.getByRole('alert')).toContainText('call your local emergency services');
   await expect(field(page)).toHaveValue('cramps');
 
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText('the assistant can’t answer')).toBeVisible();
   const sent = [];
   page.on('request', request => request.url().includes('/assistant/') && sent.push(request));

@@ -1,4 +1,5 @@
 import { checkScreen, expect, newMember, openTab, signIn, test } from '../support';
+import { goOffline } from '../support/account';
 import { newProfessional } from '../support/professionals';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -41,7 +42,7 @@ test('acceptance check 8: a send is blocked offline, then is sent and reaches th
   await checkScreen(page, 'messages-empty');
   await startThread(page, professional);
 
-  await context.setOffline(true);
+  await goOffline(page);
   const banner = page.getByText('Messages can’t be sent').filter({ visible: true });
   await expect(banner).toBeVisible();
   await field(page).fill(question);

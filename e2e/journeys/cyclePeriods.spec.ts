@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { checkScreen, expect, openTab, test } from '../support';
+import { goOffline } from '../support/account';
 import { button, day, expectSynced, openOn, text } from '../support/cycle';
 
 const MARCH = ['2026-03-01', '2026-03-05'];
@@ -105,7 +106,7 @@ test('she chooses between overlapping periods from two devices', async ({
 }) => {
   const member = await openOn('2026-03-20', page, server);
   await button(page, 'Add a past period').click();
-  await context.setOffline(true);
+  await goOffline(page);
   await fillPeriod(page, '2026-03-03', '2026-03-07');
   await button(page, 'Save').click();
   await expect(text(page, 'Cycle day 18')).toBeVisible();

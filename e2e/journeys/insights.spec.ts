@@ -1,5 +1,6 @@
 import { addDays } from '@marea/core';
 import { checkScreen, expect, newMember, openTab, setToday, signIn, test } from '../support';
+import { goOffline } from '../support/account';
 
 const TODAY = '2026-06-30';
 const ago = days => addDays(TODAY, -days);
@@ -123,7 +124,7 @@ test('she taps a day, lights up a tag, pages back and opens a day', async ({ pag
   await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Sample note 19');
 });
 
-test('a finding shows its evidence, offline too', async ({ page, server, context }) => {
+test('a finding shows its evidence, offline too', async ({ page, server }) => {
   const days = Array.from({ length: 112 }, (_, i) => {
     const sleptBadly = i % 4 === 0;
     const beforePeriod = i % 28 >= 12 && i % 28 < 19;
@@ -148,7 +149,7 @@ test('a finding shows its evidence, offline too', async ({ page, server, context
   ).toBeVisible();
   await checkScreen(page, 'insights-full');
 
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByRole('radio', { name: 'Cycle' }).click();
   await expect(page.getByText('28 days').filter({ visible: true }).first()).toBeVisible();
   await page.getByRole('radio', { name: 'Mood', exact: true }).click();

@@ -1,5 +1,5 @@
 import { checkScreen, expect, newMember, signIn, test } from '../support';
-import { button, keptForOffline, signOut, storedText } from '../support/account';
+import { button, goOffline, keptForOffline, signOut, storedText } from '../support/account';
 import { openFromCare, publishedArticle, row, sampleTitle } from '../support/content';
 import { newProfessional, sharedAdmin } from '../support/professionals';
 
@@ -57,7 +57,7 @@ test('an opened article stays readable offline, after a restart too, until she s
   await expect(shown(page, 'Lean on someone.')).toBeVisible();
   await checkScreen(page, 'article');
 
-  await context.setOffline(true);
+  await goOffline(page);
   await page.reload();
   await openFromCare(page, 'Library');
   await expect(shown(page, 'You’re offline')).toBeVisible();

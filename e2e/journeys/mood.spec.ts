@@ -1,5 +1,6 @@
 import { addDays } from '@marea/core';
 import { checkScreen, expect, newMember, openTab, setToday, signIn, test } from '../support';
+import { goOffline } from '../support/account';
 
 const TODAY = '2026-05-12';
 const ago = days => addDays(TODAY, -days);
@@ -175,7 +176,7 @@ test('rename, merge, hide and delete apply offline and reach another device', as
   await openTab(page, 'Log');
   await button(page, 'Edit tags').click();
   await checkScreen(page, 'tags');
-  await page.context().setOffline(true);
+  await goOffline(page);
   const edit = name => page.getByRole('button', { name: new RegExp(`^${name} `) }).click();
   const sheet = page.getByRole('dialog');
 

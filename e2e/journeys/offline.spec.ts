@@ -3,6 +3,7 @@ import {
   button,
   daysOnServer,
   face,
+  goOffline,
   homeTab,
   keptForOffline,
   openSettings,
@@ -26,8 +27,7 @@ test('log offline, reload, reconnect, and see it on a second device', async ({
 }) => {
   const her = await newMember(server.url);
   await signIn(page, her);
-  await keptForOffline(page);
-  await context.setOffline(true);
+  await goOffline(page);
   await face(page, 2).click();
   await button(page, 'Started today').click();
   await expect(page.getByText('Cycle day 1')).toBeVisible();
@@ -79,7 +79,7 @@ test('two tabs keep each other’s edits, and sign out together', async ({
   await expect(homeTab(tab)).toBeVisible();
   await expect(homeTab(page)).toBeVisible();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await Promise.all([face(page, 4).click(), writeNote(tab, 'A private sample note')]);
   await context.setOffline(false);
   await expect
@@ -105,7 +105,7 @@ test('an expired sign-in keeps unsynced logs for her, and from the next account'
 }) => {
   const her = await newMember(server.url);
   await signIn(page, her);
-  await context.setOffline(true);
+  await goOffline(page);
   await writeNote(page, 'A private sample note');
   await endHerSignIns(her);
   await context.setOffline(false);
@@ -145,7 +145,7 @@ test('signing out offline warns, stays out, and ends the sign-in on reconnecting
   await signIn(page, await newMember(server.url));
   await keptForOffline(page);
   const [cookie] = await context.cookies();
-  await context.setOffline(true);
+  await goOffline(page);
   await writeNote(page, 'A private sample note');
 
   await openSettings(page, 'Sign out');

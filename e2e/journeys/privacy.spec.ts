@@ -4,6 +4,7 @@ import {
   button,
   face,
   fillWelcome,
+  goOffline,
   openSettings,
   signOut,
   storedText,
@@ -144,7 +145,7 @@ test('exports hold unsynced days, and tags as she now names them', async ({
   await her.write('/tags', [{ tag: 'gym', name: 'Training' }]);
   await setToday(page, '2026-03-10');
   await signIn(page, her);
-  await context.setOffline(true);
+  await goOffline(page);
   await writeNote(page, '=1+1, café');
   await openSettings(page, 'Export');
 
@@ -191,7 +192,7 @@ test('the app contacts no other origin, online or off, and puts nothing of hers 
   await openSettings(page, 'Privacy');
   await expect(page.getByText('not end-to-end encrypted')).toBeVisible();
   await checkScreen(page, 'privacy');
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText('You’re offline').filter({ visible: true })).toBeVisible();
   await context.setOffline(false);
   await expect(page.getByText('You’re offline')).toHaveCount(0);

@@ -1,4 +1,5 @@
 import { checkScreen, expect, newMember, openTab, signIn, test } from '../support';
+import { goOffline } from '../support/account';
 import { newProfessional, sharedAdmin } from '../support/professionals';
 
 const CONCERN = 'A sample concern: more iron in my meals';
@@ -99,7 +100,7 @@ test('Psychological Support leads to emergency help, and keeps her words offline
 
   await concern(page).fill(CONCERN);
   await page.getByRole('checkbox', { name: /I consent/ }).click();
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, 'Submit request').click();
   await expect(page.getByRole('alert').filter({ hasText: /reach/ })).toBeVisible();
   await context.setOffline(false);

@@ -63,6 +63,12 @@ export async function keptForOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
+/** Cuts the network, but not in the first moments of a first visit, while screens still arrive. */
+export async function goOffline(page) {
+  await keptForOffline(page);
+  await page.context().setOffline(true);
+}
+
 /** All that the page's scripts have stored or can read, as one text. */
 export function storedText(page) {
   return page.evaluate(async () => {
