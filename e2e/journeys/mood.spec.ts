@@ -126,6 +126,25 @@ test('a draft outlives a reload and keeps its date past midnight', async ({ page
   await expect(page.getByText('Wed 13 May', { exact: true })).toBeVisible();
 });
 
+test('a tag typed and not added stays with its day', async ({ page, server }) => {
+  await start(page, server);
+  await openTab(page, 'Log');
+  const field = page.getByRole('textbox', { name: 'New tag' });
+  await button(page, 'New tag').click();
+  await page.keyboard.type('Long walk');
+  await button(page, 'Previous day').click();
+  await expect(field).toHaveCount(0);
+  await page.getByRole('button', { name: /^Today: unsaved log/ }).click();
+  await expect(field).toHaveValue('Long walk');
+
+  await page.reload();
+  await openTab(page, 'Log');
+  await expect(field).toHaveValue('Long walk');
+  await button(page, 'Add').click();
+  await expect(chip(page, 'Long walk')).toBeChecked();
+  await expect(field).toHaveCount(0);
+});
+
 test('the Log tab follows today again once an edit is discarded', async ({ page, server }) => {
   await start(page, server);
   await openTab(page, 'Log');

@@ -94,8 +94,46 @@ it('leaves a draft typed since alone when Discard is undone', async () => {
 
 async function typeTag(text) {
   await press('New tag');
-  fireEvent.changeText(screen.getByLabelText('New tag'), text);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('New tag'), text));
 }
+
+it('brings back a typed tag after the app was killed, and leaves the keyboard down', async () => {
+  const { ports, unmount } = await open();
+  await typeTag('Migra');
+  await type('Words');
+  unmount();
+  const { saved } = await open({}, ports);
+  expect(screen.getByLabelText('New tag').props).toMatchObject({
+    value: 'Migra',
+    autoFocus: false,
+  });
+  expect(saved.days()).toEqual([]);
+  await press('Save');
+  expect(saved.days()).toMatchObject([{ mood_tags: ['migra'], note: 'Words' }]);
+});
+
+it('keeps an added tag in the draft as a chip, not as typed text', async () => {
+  const { ports, unmount } = await open();
+  await typeTag('Migraine');
+  await press('Add');
+  unmount();
+  await open({}, ports);
+  expect(screen.getByRole('checkbox', { name: 'Migraine' })).toBeChecked();
+  expect(screen.queryByDisplayValue('Migraine')).toBeNull();
+});
+
+it.each(['Save', 'Delete this day', 'Discard'])(
+  'clears a typed tag on %s, and gives it back on Undo',
+  async action => {
+    const { saved } = await open({ days: [{ date: DATE, mood: 3 }] });
+    await typeTag('Migra');
+    await press(action);
+    expect(screen.queryByDisplayValue('Migra')).toBeNull();
+    await undo();
+    expect(saved.days()).toMatchObject([{ mood: 3, mood_tags: [] }]);
+    expect(screen.getByLabelText('New tag').props.value).toBe('Migra');
+  },
+);
 
 it.each([
   ['Migraine', ['tired', 'migraine']],

@@ -4,6 +4,8 @@ import type { DayFields } from '@marea/core';
 export interface Draft {
   was: Partial<DayFields>;
   now: Partial<DayFields>;
+  /** The name of a tag that she has typed and not added. */
+  newTag?: string;
 }
 
 const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
@@ -38,11 +40,13 @@ export function applyDraft(saved: DayFields, draft: Draft | undefined): DayField
 }
 
 /** Undefined when the form shows just what is saved. */
-export function draftOf(saved: DayFields, form: DayFields): Draft | undefined {
+export function draftOf(saved: DayFields, form: DayFields, newTag = ''): Draft | undefined {
   const changed = (Object.keys(form) as (keyof DayFields)[]).filter(
     field => !same(saved[field], form[field]),
   );
   const pick = (day: DayFields): Partial<DayFields> =>
     Object.fromEntries(changed.map(field => [field, day[field]]));
-  return changed.length > 0 ? { was: pick(saved), now: pick(form) } : undefined;
+  const fields = { was: pick(saved), now: pick(form) };
+  if (newTag.trim()) return { ...fields, newTag };
+  return changed.length > 0 ? fields : undefined;
 }

@@ -20,7 +20,8 @@ export interface DayForm extends Loading {
   dirty: boolean;
   /** Save takes what is typed here too. */
   newTag: NewTagField;
-  change(fields: Partial<DayFields>): void;
+  /** The name typed for a new tag stays as it is, unless one is given. */
+  change(fields: Partial<DayFields>, typedTag?: string): void;
   save(): Promise<Undoable>;
   remove(): Promise<Undoable>;
   discard(): Promise<Undoable>;
@@ -32,14 +33,14 @@ export function useDayForm(date: CalendarDate): DayForm {
   const { day, ...loading } = useDay(date);
   const drafts = useDayDrafts();
   const catalogue = useTagCatalogue();
-  const newTag = useNewTag();
-  const tagIsTyped = !!newTag.typed?.trim();
   // Typing cannot wait for the disk, and must outlast a failed write.
   const [unwritten, setUnwritten] = useState<{ draft: Draft | undefined }>();
 
   const saved = day ?? BLANK_DAY;
-  const values = applyDraft(saved, unwritten ? unwritten.draft : drafts?.[date]);
-  const draft = draftOf(saved, values);
+  const typed = unwritten ? unwritten.draft : drafts?.[date];
+  const values = applyDraft(saved, typed);
+  const draft = draftOf(saved, values, typed?.newTag);
+  const newTag = useNewTag(draft?.newTag, text => change({}, text));
 
   /** Starts from the disk: an Undo can run long after this render, with other days changed. */
   const store = (next: (held: Draft | undefined) => Draft | undefined): Promise<void> =>
@@ -56,21 +57,25 @@ export function useDayForm(date: CalendarDate): DayForm {
     setUnwritten(latest => (latest === write ? undefined : latest));
   }
 
+  function change(fields: Partial<DayFields>, typedTag = draft?.newTag): void {
+    keep(draftOf(saved, { ...values, ...fields }, typedTag)).catch(showFailure);
+  }
+
   /** Drops the draft only once the action is on disk. Undo gives typed text back as a draft. */
   async function finish(action: Promise<Undoable>): Promise<Undoable> {
     const done = await action;
-    newTag.type(null);
+    newTag.fold();
     await keep(undefined);
     return {
       async undo() {
         await done.undo();
-        if (draft?.now.note) await restore();
+        if (draft?.now.note || draft?.newTag) await restore();
       },
     };
   }
 
   async function save(): Promise<Undoable> {
-    const tag = tagIsTyped ? await newTag.create() : null;
+    const tag = draft?.newTag ? await newTag.create() : null;
     return diary.saveDay(date, current => {
       const fields = applyDraft(current, draft);
       return {
@@ -85,9 +90,9 @@ export function useDayForm(date: CalendarDate): DayForm {
     ...loading,
     values,
     logged: day !== undefined,
-    dirty: draft !== undefined || tagIsTyped,
+    dirty: draft !== undefined,
     newTag,
-    change: fields => void keep(draftOf(saved, { ...values, ...fields })).catch(showFailure),
+    change,
     save: () => finish(save()),
     remove: () => finish(diary.deleteDay(date)),
     discard: () => finish(Promise.resolve({ undo: restore })),

@@ -9,19 +9,27 @@ export interface NewTagField {
   /** Null while the field is folded away. */
   typed: string | null;
   error: string | undefined;
-  type(text: string | null): void;
+  type(text: string): void;
+  /** Folds away a field with no name in it. */
+  fold(): void;
   /** Resolves to the tag for a day to store. A failure is also shown beside the field. */
   create(): Promise<string>;
 }
 
-/** A tag being typed. A name that is already a tag, even a hidden one, picks that tag. */
-export function useNewTag(): NewTagField {
+/**
+ * A tag being typed, whose name the day's draft holds. A name that is already a tag, even a hidden
+ * one, picks that tag.
+ */
+export function useNewTag(
+  drafted: string | undefined,
+  onType: (text: string) => void,
+): NewTagField {
   const diary = useDiary();
   const catalogue = useTagCatalogue();
   const { days } = useRankingDays();
-  const [{ typed, error }, setField] = useState<{ typed: string | null; error?: string }>({
-    typed: null,
-  });
+  // An open field that is empty, or holds only spaces, makes no draft.
+  const [{ blank, error }, setField] = useState<{ blank?: string; error?: string }>({});
+  const typed = drafted ?? blank ?? null;
 
   async function create(): Promise<string> {
     const name = tagNameSchema.safeParse(typed);
@@ -38,7 +46,11 @@ export function useNewTag(): NewTagField {
   return {
     typed,
     error,
-    type: text => setField({ typed: text }),
+    type(text) {
+      setField(text.trim() ? {} : { blank: text });
+      onType(text);
+    },
+    fold: () => setField({}),
     create: () =>
       create().catch(cause => {
         setField(field => ({ ...field, error: messageOf(cause) }));

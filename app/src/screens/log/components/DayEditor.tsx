@@ -104,7 +104,7 @@ export function DayEditor({ date, onStep, onUnsaved, onDone }: DayEditorProps): 
       <TagCard
         stored={values.mood_tags}
         newTag={form.newTag}
-        onChange={mood_tags => change({ mood_tags })}
+        onChange={(mood_tags, typedTag) => change({ mood_tags }, typedTag)}
       />
       <BodyCards date={date} values={values} onChange={change} />
       <NoteCard

@@ -16,9 +16,7 @@ export function NewTag({ field, onAdd }: NewTagProps): ReactElement {
 
   async function add(): Promise<void> {
     const stored = await field.create().catch(() => null);
-    if (stored === null) return;
-    onAdd(stored);
-    type(null);
+    if (stored !== null) onAdd(stored);
   }
 
   if (typed === null) return <Chip icon="add" label={dayLog.newTag} onPress={() => type('')} />;
@@ -26,7 +24,8 @@ export function NewTag({ field, onAdd }: NewTagProps): ReactElement {
     <Row style={styles.form}>
       <Stack fill>
         <TextField
-          autoFocus
+          // A name brought back from a draft does not raise the keyboard.
+          autoFocus={typed === ''}
           hideLabel
           label={dayLog.newTag}
           placeholder={dayLog.newTag}

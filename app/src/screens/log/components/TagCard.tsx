@@ -24,7 +24,7 @@ import { NewTag } from './NewTag';
 interface TagCardProps {
   stored: string[];
   newTag: NewTagField;
-  onChange: (stored: string[]) => void;
+  onChange: (stored: string[], typedTag?: string) => void;
 }
 
 export function TagCard({ stored, newTag, onChange }: TagCardProps): ReactElement {
@@ -36,11 +36,11 @@ export function TagCard({ stored, newTag, onChange }: TagCardProps): ReactElemen
   const ranked = useMemo(() => rankTags(catalogue, days, today), [catalogue, days, today]);
   const chosen = shownTags(catalogue, stored);
 
-  const set = (next: string[]): void =>
+  const set = (next: string[], typedTag?: string): void =>
     next.length > Math.max(LIMITS.tagsPerDay, stored.length)
       ? showToast(dayLog.tooManyTags)
-      : onChange(next);
-  const add = (tag: string): void => set(withTag(catalogue, stored, tag));
+      : onChange(next, typedTag);
+  const add = (tag: string): void => set(withTag(catalogue, stored, tag), '');
 
   function group(name: TagGroup): ReactElement {
     const inGroup = (tag: Tag): boolean => tag.group === name;
