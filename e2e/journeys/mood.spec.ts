@@ -58,6 +58,16 @@ test('one tap saves a mood, tags follow in place, and only what she chose is sto
   await checkScreen(page, 'emergency');
 });
 
+test('a tag stays in view on Home when its mood is undone', async ({ page, server }) => {
+  await start(page, server);
+  await face(page, 'Good').click();
+  await chip(page, 'calm').click();
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('checkbox')).toHaveText(['calm']);
+  await chip(page, 'calm').click();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+});
+
 test('the Day Log saves, clears a mood, steps back, and deletes with Undo', async ({
   page,
   server,

@@ -34,7 +34,7 @@ export function TodayCard({ today }: { today: CalendarDate }): ReactElement {
         onChange={mood => mood !== day.mood && saveMood(mood)}
       />
       {error && <ErrorState error={error} onRetry={retry} />}
-      {tagMood !== null && (
+      {(tagMood !== null || mood_tags.length > 0) && (
         <LikelyTags today={today} mood={tagMood} stored={mood_tags} ranking={ranking} />
       )}
     </Card>
@@ -43,7 +43,8 @@ export function TodayCard({ today }: { today: CalendarDate }): ReactElement {
 
 interface LikelyTagsProps {
   today: CalendarDate;
-  mood: Mood;
+  /** With no mood, as after Undo, only the tags that the day already has are shown. */
+  mood: Mood | null;
   stored: string[];
   ranking: ReturnType<typeof useRankingDays>;
 }
@@ -55,7 +56,7 @@ const LikelyTags = memo(function LikelyTags(props: LikelyTagsProps): ReactElemen
   const catalogue = useTagCatalogue();
   const { days, loaded, error } = ranking;
   const likely = useMemo(
-    () => likelyTags(catalogue, days, { mood, today }),
+    () => (mood === null ? [] : likelyTags(catalogue, days, { mood, today })),
     [catalogue, days, mood, today],
   );
   if (!loaded && !error) return null;
