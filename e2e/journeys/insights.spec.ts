@@ -85,6 +85,17 @@ test('a missing day is a gap, and all 30 days fit at 320 px', async ({ page, ser
   await expect(page.getByRole('button', { name: /Yesterday.*No mood logged/ })).toBeVisible();
 });
 
+test('a long word among the top tags stays clear of its bar', async ({ page, server }) => {
+  const tag = 'procrastinating';
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openInsights(page, server, { days: [{ date: TODAY, mood: 3, mood_tags: [tag] }] });
+  const name = page.getByRole('img', { name: `${tag}: 1 day` }).getByText(tag);
+  const overflow = await name.evaluate(
+    text => text.parentElement.scrollWidth - text.parentElement.clientWidth,
+  );
+  expect(overflow).toBe(0);
+});
+
 test('she taps a day, lights up a tag, pages back and opens a day', async ({ page, server }) => {
   const days = Array.from({ length: 60 }, (_, i) => ({
     date: ago(i),
@@ -138,6 +149,7 @@ test('a finding shows its evidence, offline too', async ({ page, server }) => {
   await openInsights(page, server, { days, periods });
   const evidence = page.getByText('2.7 on 28 days with poor sleep, 3.8 on 84 other days.');
   await expect(evidence).toBeVisible();
+  await expect(page.getByText(/^2.7 on 28 days in the week before a period, /)).toBeVisible();
   await expect(page.getByText(/^Your mood is/)).toHaveText([
     /poor sleep|week before your period/,
     /poor sleep|week before your period/,

@@ -117,7 +117,7 @@ function evidence(finding: MoodFinding): string {
   const these = `${score(finding.average)} on ${days(finding.days)}`;
   const others = `${score(finding.otherAverage)} on ${finding.otherDays}`;
   if (finding.kind === 'tag') return `${these} with ${finding.key}, ${others} other days.`;
-  const when = finding.key === 'period' ? 'of a period' : 'before a period';
+  const when = finding.key === 'period' ? 'of a period' : 'in the week before a period';
   return `${these} ${when}, ${others} days outside your period and the week before it.`;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Text } from '@components/ui';
+import { shrinkable } from '@components/ui/Text';
 import { radius, themedStyles } from '@theme/index';
 
 interface BarProps {
@@ -49,7 +50,7 @@ const useStyles = themedStyles(colors => ({
   track: { height: 8, borderRadius: radius.round, backgroundColor: colors.border },
   bar: { height: '100%', borderRadius: radius.round },
   name: { width: '32%' },
-  label: { flex: 1 },
+  label: { ...shrinkable, flex: 1 },
   fill: { flex: 1 },
   value: { minWidth: 50, textAlign: 'right' },
 }));
