@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, IconButton, Row } from '@components/ui';
 import type { Undoable } from '@hooks/diary';
@@ -15,6 +16,14 @@ interface DayActionsProps {
 
 export function DayActions({ form, name, onDone }: DayActionsProps): ReactElement {
   const [busy, setBusy] = useState(false);
+  // A slow write must not take her away from a screen or day that she has opened since.
+  const stillHere = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      stillHere.current = true;
+      return () => void (stillHere.current = false);
+    }, []),
+  );
 
   async function run(
     action: () => Promise<Undoable>,
@@ -25,7 +34,7 @@ export function DayActions({ form, name, onDone }: DayActionsProps): ReactElemen
     setBusy(true);
     try {
       showToast(message, (await action()).undo);
-      then?.();
+      if (stillHere.current) then?.();
     } catch (error) {
       showFailure(error);
     } finally {
