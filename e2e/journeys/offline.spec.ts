@@ -74,6 +74,7 @@ test('two tabs keep each other’s edits, and sign out together', async ({
 }) => {
   const her = await newMember(server.url);
   await signIn(page, her);
+  await keptForOffline(page);
   const tab = await context.newPage();
   await Promise.all([tab.goto(server.url), page.reload()]);
   await expect(homeTab(tab)).toBeVisible();
@@ -143,7 +144,6 @@ test('signing out offline warns, stays out, and ends the sign-in on reconnecting
   server,
 }) => {
   await signIn(page, await newMember(server.url));
-  await keptForOffline(page);
   const [cookie] = await context.cookies();
   await goOffline(page);
   await writeNote(page, 'A private sample note');
