@@ -76,6 +76,34 @@ test('an opened article stays readable offline, after a restart too, until she s
   await expect.poll(() => storedText(page)).not.toContain('Lean on someone');
 });
 
+test('a long address in an article wraps on a small phone', async ({ page, server }) => {
+  const address = `https://example.test/${'sample'.repeat(15)}`;
+  const { title } = await publishedArticle(await sharedAdmin(server), `${address}\n\n- ${address}`);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, await newMember(server.url));
+  await openFromCare(page, 'Library');
+  await row(page, title).click();
+  await expect(shown(page, address)).toHaveCount(2);
+  for (const text of await shown(page, address).all()) {
+    const { x, width } = await text.boundingBox();
+    expect(x + width).toBeLessThanOrEqual(320);
+  }
+});
+
+test('an article that she finds withdrawn leaves the Library', async ({ page, server }) => {
+  const admin = await sharedAdmin(server);
+  const { id, title } = await publishedArticle(admin);
+  await signIn(page, await newMember(server.url));
+  await openFromCare(page, 'Library');
+  await expect(row(page, title)).toBeVisible();
+  await admin.call('PATCH', `/articles/${id}`, { published: false });
+  await row(page, title).click();
+  await expect(shown(page, 'This article has been withdrawn')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Coping with stress')).toBeVisible();
+  await expect(row(page, title)).toHaveCount(0);
+});
+
 test('an admin writes, publishes, edits and unpublishes, and loses no text', async ({
   page,
   server,

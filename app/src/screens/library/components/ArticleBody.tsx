@@ -5,6 +5,7 @@ import Markdown, {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+import { shrinkable } from '@components/ui/Text';
 import { library } from '@i18n/content';
 import { isArticleLink } from '@marea/core';
 import { useOverlays } from '@store/overlays';
@@ -56,7 +57,7 @@ const useStyles = themedStyles(colors => {
   return {
     ...Object.fromEntries(headings),
     body: { ...typography.body, color: colors.text, gap: space.sm },
-    textgroup: { flexShrink: 1 },
+    textgroup: shrinkable,
     paragraph: { marginTop: 0, marginBottom: 0 },
     strong: { fontFamily: font.bold, fontWeight: 'normal' },
     link: { color: colors.brand },
