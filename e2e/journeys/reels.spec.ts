@@ -118,4 +118,7 @@ test('a wrong file is refused, by its type before sending and by its content aft
   await button(page, 'Upload').click();
   await expect(refusal).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Sample refusal');
+
+  await choose(page, 'change the video', sample('moon.mp4'));
+  await expect(refusal).toHaveCount(0);
 });

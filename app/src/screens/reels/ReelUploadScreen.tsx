@@ -42,6 +42,12 @@ export function ReelUploadScreen(): ReactElement {
     }
   }
 
+  /** The server's refusal was about the files that she had before. */
+  function choose(setFile: (choice: FileChoice) => void, choice: FileChoice): void {
+    form.clearErrors('root');
+    setFile(choice);
+  }
+
   function submit(): void {
     if (!video.file) setVideo({ error: video.error ?? reelUpload.missing('video') });
     if (!poster.file) setPoster({ error: poster.error ?? reelUpload.missing('poster') });
@@ -78,8 +84,18 @@ export function ReelUploadScreen(): ReactElement {
         />
       </Card>
       <Card>
-        <FileField kind="video" choice={video} disabled={isPending} onChange={setVideo} />
-        <FileField kind="poster" choice={poster} disabled={isPending} onChange={setPoster} />
+        <FileField
+          kind="video"
+          choice={video}
+          disabled={isPending}
+          onChange={choice => choose(setVideo, choice)}
+        />
+        <FileField
+          kind="poster"
+          choice={poster}
+          disabled={isPending}
+          onChange={choice => choose(setPoster, choice)}
+        />
       </Card>
     </Screen>
   );
