@@ -25,6 +25,7 @@ test('acceptance check 5: a red flag shows the Emergency sheet first, then educa
   await send(page, 'very heavy bleeding and dizzy');
   await expect(sheet(page)).toBeVisible();
   await expect(page.getByText('Call your local emergency services', { exact: true })).toBeVisible();
+  expect(await page.getByText('999 in the UK').innerText()).toMatch(/^999 in the UK$/m);
 
   await button(page, 'Close').click();
   await expect(sheet(page)).toBeHidden();
