@@ -101,6 +101,7 @@ test('Psychological Support leads to emergency help, and keeps her words offline
   await concern(page).fill(CONCERN);
   await page.getByRole('checkbox', { name: /I consent/ }).click();
   await goOffline(page);
+  await expect(page.getByText('submit it when you’re back online')).toBeVisible();
   await button(page, 'Submit request').click();
   await expect(page.getByRole('alert').filter({ hasText: /reach/ })).toBeVisible();
   await context.setOffline(false);

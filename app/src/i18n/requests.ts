@@ -23,7 +23,7 @@ export const contactNames: Record<ContactPreference, string> = {
 };
 
 export const support = {
-  offline: 'You’re offline. What you write is kept, to send when you reconnect.',
+  offline: 'You’re offline. Your text is kept, but not sent: submit it when you’re back online.',
   notWatched:
     'Requests are not watched for emergencies, and a reply can take days. If you feel unsafe or might harm yourself, get help now.',
   getHelp: 'Emergency help',
