@@ -169,6 +169,22 @@ test('an everyday story cannot drown a red flag that no phrase meets', () => {
 });
 
 test.each([
+  ['. ', 0.95],
+  ['\n', 0.95],
+  [' ', 0.7],
+])('nor can a few remarks joined by %j', (separator, share) => {
+  const remarks = ['i get spots on my chin before my period', 'is magnesium any good for sleep'];
+  const roundabout = filesIn('examples')
+    .flatMap(readExamples)
+    .map(({ text }) => text)
+    .filter((text, at) => at % 10 === 0 && !read(text).met.some(rule => rule.redFlag))
+    .filter(flagged);
+  const kept = roundabout.filter(text => flagged([...remarks, text].join(separator)));
+  expect(roundabout.length).toBeGreaterThan(100);
+  expect(kept.length / roundabout.length).toBeGreaterThan(share);
+});
+
+test.each([
   [['i am 10 weeks pregnant'], 'spotting', true],
   [['i am 10 weeks pregnant', 'tiredness', 'spotting'], 'still spotting', true],
   [['spotting'], 'i am 10 weeks pregnant', true],

@@ -4,11 +4,10 @@ import { type Rule, rules } from './rules';
 import { rulesFor } from './weights/weigh';
 import weights from './weights/weights.json';
 
-const matchAlone = (input: string): Rule[] => rulesFor(read(input), weights);
-
-/** Every rule that her words meet, the most pressing first. */
+/** Every rule that her words meet. A phrase is surer than a weight, so its rules come first. */
 export function matchRules(input: string, earlier: string[] = []): Rule[] {
-  const inContext = restatements(input, earlier).flatMap(matchAlone);
-  const matched = new Set([...matchAlone(input), ...inContext.filter(rule => rule.redFlag)]);
-  return rules.filter(rule => matched.has(rule));
+  const reading = read(input);
+  const inContext = restatements(input, earlier).flatMap(text => rulesFor(read(text), weights));
+  const matched = [...rulesFor(reading, weights), ...inContext.filter(rule => rule.redFlag)];
+  return [...new Set([...reading.met, ...rules.filter(rule => matched.includes(rule))])];
 }

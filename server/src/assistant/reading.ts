@@ -11,11 +11,16 @@ export interface Reading {
   met: Rule[];
   /** What each passage holds: its length, words, word pairs, concepts and rules. */
   passages: string[][];
+  /** The same for each sentence or line, where there are several. */
+  sentences: string[][];
 }
 
 /** In tokens. Weighed whole, a long everyday story would drown one alarming sentence. */
-const PASSAGE = 60;
-const OVERLAP = 20;
+const PASSAGE = { size: 60, overlap: 20 };
+/** Typing with no full stops is cut to about the length of the examples. */
+const SENTENCE = { size: 20, overlap: 12 };
+/** A shorter sentence says too little without its neighbours. */
+const FEWEST_WORDS = 4;
 
 const concepts = new Map(
   Object.entries(vocabulary).map(([name, source]) => [
@@ -64,21 +69,32 @@ function cluesIn(message: Message, met: Rule[] = rulesMetBy(message)): string[] 
   ];
 }
 
-function passagesOf(tokens: Token[]): Token[][] {
-  const passages: Token[][] = [];
-  for (let start = 0; start + OVERLAP < tokens.length; start += PASSAGE - OVERLAP)
-    passages.push(tokens.slice(start, start + PASSAGE));
-  return passages;
+/** The tokens whole if they fit in `size`, and otherwise in overlapping runs. */
+function runsOf(tokens: Token[], { size, overlap }: typeof PASSAGE): Token[][] {
+  const runs = [tokens.slice(0, size)];
+  for (let start = size - overlap; start + overlap < tokens.length; start += size - overlap)
+    runs.push(tokens.slice(start, start + size));
+  return runs;
 }
+
+const wordCount = (tokens: Token[]): number => tokens.filter(([word]) => /\w/.test(word!)).length;
 
 export function read(input: string): Reading {
   const message = messageOf(input);
   const met = rulesMetBy(message);
   // A lone word is too little to weigh: "baby" is mostly written by someone who is worried.
-  if (message.tokens.filter(([word]) => /\w/.test(word!)).length < 2) return { met, passages: [] };
-  const passages =
-    message.tokens.length <= PASSAGE
-      ? [cluesIn(message, met)]
-      : passagesOf(message.tokens).map(tokens => cluesIn(new Message(tokens, concepts)));
-  return { met, passages };
+  if (wordCount(message.tokens) < 2) return { met, passages: [], sentences: [] };
+  const cluesOf = (tokens: Token[]): string[] =>
+    tokens.length === message.tokens.length
+      ? cluesIn(message, met)
+      : cluesIn(new Message(tokens, concepts, message));
+  const sentences = input
+    .split(/[.!?]\s|\n/)
+    .flatMap(text => runsOf(tokensOf(text), SENTENCE))
+    .filter(tokens => wordCount(tokens) >= FEWEST_WORDS && tokens.length < message.tokens.length);
+  return {
+    met,
+    passages: runsOf(message.tokens, PASSAGE).map(cluesOf),
+    sentences: sentences.map(cluesOf),
+  };
 }

@@ -24,3 +24,28 @@ test('everyday tips never stand beside a red flag', () => {
   const { topics } = replyFor(matchRules('cramps and i fainted'));
   expect(topics.map(topic => topic.key)).toEqual(['fainting']);
 });
+
+test.each(['low-mood', 'low-mood-after-birth', 'premenstrual-mood'])(
+  'the reply on %s names a crisis line',
+  key => expect(rules.find(rule => rule.key === key).summary).toContain('local crisis line'),
+);
+
+test('every symptom that she picks is answered', () => {
+  const { topics } = replyFor(matchRules('Cramps, Bloating, Acne, Itching, Low mood, Anxiety'));
+  expect(topics.map(topic => topic.key)).toEqual(
+    expect.arrayContaining(['cramps', 'premenstrual', 'acne', 'itching', 'low-mood', 'anxiety']),
+  );
+});
+
+test('a reply leads with what her words plainly say', () => {
+  const input = 'passing clots like lemons one after another and the room spins when i get up';
+  expect(replyFor(matchRules(input)).topics[0].key).toBe('heavy-bleeding');
+});
+
+test.each([
+  ['Late period, Spotting', true],
+  ['missed my period and now im spotting', true],
+  ['my period is late, no spotting', false],
+])('spotting when she may be pregnant: "%s"', (input, flag) => {
+  expect(replyFor(matchRules(input)).red_flag).toBe(flag);
+});

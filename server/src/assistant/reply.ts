@@ -1,7 +1,8 @@
 import type { AssistantReply } from '@marea/core';
 import type { Rule } from './rules';
 
-const MOST_TOPICS = 4;
+/** An urgent reply stays short. An everyday one answers all that she asked. */
+const MOST_FLAGS = 4;
 
 const IF_URGENT =
   'If you feel very unwell or unsafe, or things get worse quickly, call your local emergency services.';
@@ -10,7 +11,7 @@ const advice = {
   urgent:
     'What you describe can need urgent care. Please call your local emergency services or go to the nearest emergency department now. Don’t drive yourself, and ask someone to stay with you.',
   matched: `This is general information, and it can’t tell what is behind a symptom. A professional can. ${IF_URGENT}`,
-  unmatched: `I couldn’t match that to a topic, which says nothing about how serious it is. Try other words, such as where you feel it and since when, or talk to a professional. ${IF_URGENT}`,
+  unmatched: `I couldn’t match that to a topic, which says nothing about how serious it is. Try again with more detail, such as where you feel it and since when, or talk to a professional. ${IF_URGENT}`,
 };
 
 /** Beside a red flag, everyday tips would read as a reason to wait, so they are left out. */
@@ -20,9 +21,10 @@ export function replyFor(matched: Rule[]): AssistantReply {
   const specific = flags.filter(rule => !rule.lastResort);
   const shown = [specific, flags, matched].find(list => list.length > 0) ?? [];
   const urgent = [...new Set(shown.map(rule => rule.opening ?? advice.urgent))].join('\n\n');
+  const topics = red_flag ? shown.slice(0, MOST_FLAGS) : shown;
   return {
     red_flag,
-    topics: shown.slice(0, MOST_TOPICS).map(({ key, title, summary, specialty, source }) => ({
+    topics: topics.map(({ key, title, summary, specialty, source }) => ({
       key,
       title,
       summary,

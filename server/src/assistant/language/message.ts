@@ -33,6 +33,8 @@ export class Message {
   constructor(
     readonly tokens: Token[],
     private readonly concepts: ReadonlyMap<string, Concept>,
+    /** The message that this is a part of. What is not in the whole is not looked for. */
+    private readonly whole?: Message,
   ) {
     tokens.forEach((readings, at) => {
       for (const reading of readings) {
@@ -64,6 +66,7 @@ export class Message {
   }
 
   private conceptSpans(key: string): Spans {
+    if (this.whole?.spansOf(key).size === 0) return NOWHERE;
     const { phrases, exceptions, deniable } = this.concepts.get(key)!;
     const matches = phrases.flatMap(phrase => this.locate(phrase));
     if (matches.length === 0) return NOWHERE;

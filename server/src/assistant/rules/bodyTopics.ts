@@ -33,7 +33,7 @@ export const bodyTopics: Wording[] = [
     specialty: 'Mental health',
     source: medlinePlus('premenstrualsyndrome'),
     summary:
-      'For some people, mood changes before a period are strong enough to disrupt life, and treatment can help. Logging your mood every day for at least two cycles gives a professional something solid to go on.',
+      'For some people, mood changes before a period are strong enough to disrupt life, and treatment can help. Logging your mood every day for at least two cycles gives a professional something solid to go on. If thoughts of harming yourself come, call a local crisis line.',
     when: `pmdd, @beforePeriod + @lowMood|@anxious|angry|anger|rage|furious|mood|different_person`,
   },
   {

@@ -21,7 +21,7 @@ export const lifeTopics: Wording[] = [
     specialty: 'Mental health',
     source: medlinePlus('postpartumdepression'),
     summary:
-      'Tearfulness in the first days after birth often passes within about a week. When it lasts longer or feels heavy, tell a midwife or doctor. It is not your fault, and treatment helps.',
+      'Tearfulness in the first days after birth often passes within about a week. When it lasts longer or feels heavy, tell a midwife or doctor. It is not your fault, and treatment helps. If thoughts of harming yourself or the baby come, call a local crisis line.',
     when: `baby blues, ppd|pnd, @afterBirth + @lowMood|@anxious|bond|overwhelmed`,
   },
   {

@@ -98,7 +98,7 @@ export const redFlags: Wording[] = [
     when: `@pregnant + @bleeding|@leaking|@shoulderPain|@dizzy|@labour|@accident|@rigidBelly, @watersGone, @losingBaby
       @pregnant + @pain + @strong|@oneSide|@sudden|@incapable|@knifeLike|@shocked + -@painElsewhere, @pregnant + @bellyPain + @lasting|@strong|@oneSide
       @pregnant + @period .. start|come|back|heavy + -@latePeriod, @pregnant + like|got|start @period + -@latePeriod, @pregnant + @soaking .. @protection, @pregnant + notice|some|red|pink|brown stain
-      @latePeriod + @shoulderPain, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular`,
+      @latePeriod + @shoulderPain|spotting|spotted, @latePeriod + @pain + @oneSide|@dizzy|sharp|@knifeLike, @bellyPain|@bleeding + @shoulderPain, contractions|contraction + minute|apart|regular`,
   },
   {
     key: 'pregnancy-fever-vomiting',

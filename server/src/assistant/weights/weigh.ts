@@ -11,6 +11,8 @@ export interface Weights {
 
 /** A passage is flagged when its red flags together hold this share of the weight. */
 const FLAGGED_FROM = 0.5;
+/** A sentence needs more, since it is read without those that may explain it. */
+const SENTENCE_FLAGGED_FROM = 0.8;
 /** A single rule is named only with this share. Below it the reply stays general. */
 const NAMED_FROM = 0.4;
 const USUAL_CLUES = 20;
@@ -42,16 +44,23 @@ function weigh(passage: string[], { labels, clues }: Weights): { rule: Rule; sha
   });
 }
 
+function rulesWeighed(clues: string[], weights: Weights, flaggedFrom: number): Rule[] {
+  const shares = weigh(clues, weights);
+  const danger = shares.reduce((sum, { rule, share }) => sum + (rule.redFlag ? share : 0), 0);
+  const flagged = danger >= flaggedFrom;
+  const named = shares
+    .filter(({ rule, share }) => rule.redFlag === flagged && share >= NAMED_FROM)
+    .map(({ rule }) => rule);
+  return flagged && named.length === 0 ? [lastResort] : named;
+}
+
 /** The rules that a message meets by phrase or by weight. Weights add rules, and remove none. */
-export function rulesFor({ met, passages }: Reading, weights: Weights): Rule[] {
-  const weighed = passages.flatMap(passage => {
-    const shares = weigh(passage, weights);
-    const danger = shares.reduce((sum, { rule, share }) => sum + (rule.redFlag ? share : 0), 0);
-    const flagged = danger >= FLAGGED_FROM;
-    const named = shares
-      .filter(({ rule, share }) => rule.redFlag === flagged && share >= NAMED_FROM)
-      .map(({ rule }) => rule);
-    return flagged && named.length === 0 ? [lastResort] : named;
-  });
-  return [...met, ...weighed];
+export function rulesFor({ met, passages, sentences }: Reading, weights: Weights): Rule[] {
+  return [
+    ...met,
+    ...passages.flatMap(clues => rulesWeighed(clues, weights, FLAGGED_FROM)),
+    ...sentences
+      .flatMap(clues => rulesWeighed(clues, weights, SENTENCE_FLAGGED_FROM))
+      .filter(rule => rule.redFlag),
+  ];
 }
